@@ -1,0 +1,10 @@
+export const CONTEXTS = ['slaughter', 'postmortem', 'farm'];
+export const STATUSES = ['draft', 'completed'];
+
+export function isSessionEditable(session) {
+  return session.status === 'draft' && session.isFarmAccessible;
+}
+
+export function getSessionTitle(session) {
+  return `${session.farmName} · ${session.batchId}`;
+}

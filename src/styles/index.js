@@ -1,0 +1,5 @@
+export { contentColumn, radius, sizes, spacing } from './metrics';
+export { getSeverityColors } from './severity';
+export { darkTheme, lightTheme } from './themes';
+export { FIXED_LAYOUT_FONT_SCALE, fonts, typography } from './typography';
+export { createStylesHook, ThemeContext, useTheme } from './useTheme';

@@ -1,0 +1,45 @@
+export const palette = {
+  white: '#FFFFFF',
+  black: '#000000',
+
+  grey50: '#F4F6F5',
+  grey100: '#E8EFED',
+  grey150: '#E3E9E7',
+  grey200: '#DCE3E1',
+  grey300: '#C9D3D0',
+  grey400: '#A3B3AF',
+  grey600: '#52625F',
+  grey700: '#43524F',
+  grey800: '#293634',
+  grey850: '#212D2B',
+  grey900: '#172120',
+  grey925: '#12211F',
+  grey950: '#0D1514',
+
+  teal50: '#DDEFEB',
+  teal200: '#A9D6CE',
+  teal300: '#6FD3C3',
+  teal700: '#0B5C55',
+  teal800: '#16403B',
+  teal825: '#12403C',
+  teal850: '#0A3B38',
+  teal900: '#06302C',
+
+  amber50: '#FFF1D6',
+  amber300: '#FFCF7D',
+  amber800: '#6B4100',
+  amber900: '#3D2C0A',
+
+  red50: '#FCE8E6',
+  red200: '#FFB4AB',
+  red700: '#B3261E',
+  red900: '#44130F',
+
+  plum50: '#FBE3DD',
+  plum200: '#EDB0B4',
+  plum400: '#D4778F',
+  plum600: '#A4436D',
+  plum800: '#67204C',
+
+  cartilage: '#E9E2D8',
+};
