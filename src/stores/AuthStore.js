@@ -1,0 +1,184 @@
+import { action, computed, makeObservable, observable, observableRef, reaction } from 'mobx';
+
+import { createApiClient } from '../api/createApiClient';
+import { Credentials } from './Credentials';
+import { ProfileStore } from './ProfileStore';
+
+const NO_USER = { credentials: null, workspace: null, profileStore: null };
+
+/** A count that cannot be read counts as pending work, because erasing cannot be undone. */
+function hasPendingWork(workspace) {
+  return workspace.syncStore.countPending().then(
+    (pendingCount) => pendingCount > 0,
+    () => true,
+  );
+}
+
+/** Signs users in and out, and opens and closes the workspace of the signed-in user. */
+export class AuthStore {
+  /** @type {'restoring' | 'signedOut' | 'signedIn' | 'failed'} */
+  status = 'restoring';
+  credentials = null;
+  workspace = null;
+  profileStore = null;
+  /** Why the status is 'failed'. */
+  openError = null;
+  /** @type {null | 'workKept' | 'accountDeleted' | 'eraseFailed'} The result of the last sign-out. */
+  signOutNotice = null;
+
+  #platform;
+  #i18n;
+  #connectivityStore;
+  #openWorkspace;
+  #anonymousApi;
+  #stopProfileSync;
+  #lastTransition = Promise.resolve();
+
+  constructor({ platform, i18n, connectivityStore, openWorkspace }) {
+    this.#platform = platform;
+    this.#i18n = i18n;
+    this.#connectivityStore = connectivityStore;
+    this.#openWorkspace = openWorkspace;
+    this.#anonymousApi = this.#createApi();
+    makeObservable(this, {
+      status: observable,
+      credentials: observableRef,
+      workspace: observableRef,
+      profileStore: observableRef,
+      openError: observableRef,
+      signOutNotice: observable,
+      user: computed,
+      isTokenRejected: computed,
+      needsSignIn: computed,
+    });
+    this.#stopProfileSync = reaction(
+      () => connectivityStore.isOnline && !this.isTokenRejected && this.profileStore,
+      (profileStore) => profileStore && profileStore.syncInBackground(),
+    );
+  }
+
+  get user() {
+    return this.credentials?.user ?? null;
+  }
+
+  get isTokenRejected() {
+    return this.credentials?.isTokenRejected ?? false;
+  }
+
+  /** After a 401 the app asks for a new sign-in, but only while one can succeed. */
+  get needsSignIn() {
+    return this.isTokenRejected && this.#connectivityStore.isOnline;
+  }
+
+  /** Opens the cached sign-in without the network. A failure sets the status to 'failed'. */
+  restore() {
+    return this.#runTransition(async () => {
+      if (this.workspace) return;
+      try {
+        const credentials = await Credentials.load(this.#platform.keyValueStorage);
+        if (credentials) await this.#open(credentials);
+        else this.#setState({ status: 'signedOut' });
+      } catch (openError) {
+        this.#setState({ status: 'failed', openError });
+      }
+    });
+  }
+
+  async signIn({ email, password }) {
+    await this.#accept(await this.#anonymousApi.login({ email, password }));
+  }
+
+  async register(fields) {
+    await this.#accept(await this.#anonymousApi.register(fields));
+  }
+
+  requestPasswordReset(email) {
+    return this.#anonymousApi.requestPasswordReset(email);
+  }
+
+  async resetPassword({ code, password }) {
+    await this.#accept(await this.#anonymousApi.confirmPasswordReset({ code, password }));
+  }
+
+  /** Keeps the user's data on the phone if any of it is not on the server, and erases it otherwise. */
+  signOut() {
+    return this.#runTransition(() => this.#signOutAndClose('signedOut'));
+  }
+
+  /** Deletes the account on the server, then erases the phone's copy, pending work included. */
+  async deleteAccount({ password, anonymizeSharedSessions }) {
+    await this.workspace.api.deleteAccount({ password, anonymizeSharedSessions });
+    await this.#runTransition(() =>
+      this.#close({ status: 'signedOut', keepsData: false, signOutNotice: 'accountDeleted' }),
+    );
+  }
+
+  dispose() {
+    this.#stopProfileSync();
+    return this.#runTransition(() => this.workspace?.close());
+  }
+
+  #setState = action((state) => Object.assign(this, { openError: null }, state));
+
+  /** Transitions run in order, so that a workspace never opens while its files are being erased. */
+  #runTransition(transition) {
+    const result = this.#lastTransition.then(transition);
+    this.#lastTransition = Promise.allSettled([result]);
+    return result;
+  }
+
+  #createApi(credentials) {
+    return createApiClient({
+      platform: this.#platform,
+      getLanguage: () => this.#i18n.language,
+      getToken: () => credentials?.token,
+      onUnauthorized: (token) => credentials.rejectToken(token),
+    });
+  }
+
+  #accept({ token, user }) {
+    return this.#runTransition(async () => {
+      if (user.id === this.user?.id) return this.credentials.update({ token, user });
+      if (this.workspace) await this.#signOutAndClose('restoring');
+      try {
+        const credentials = new Credentials(this.#platform.keyValueStorage, { token, user });
+        await credentials.save();
+        await this.#open(credentials);
+      } catch (openError) {
+        this.#setState({ status: 'failed', openError });
+      }
+    });
+  }
+
+  async #open(credentials) {
+    const api = this.#createApi(credentials);
+    const workspace = await this.#openWorkspace({
+      userId: credentials.user.id,
+      api,
+      getUser: () => credentials.user,
+      isAuthorized: () => !credentials.isTokenRejected,
+    });
+    const profileStore = new ProfileStore({ api, credentials });
+    this.#setState({ status: 'signedIn', credentials, workspace, profileStore });
+  }
+
+  async #signOutAndClose(status) {
+    const { workspace } = this;
+    if (!workspace) {
+      await Credentials.removeStored(this.#platform.keyValueStorage);
+      return this.#setState({ status });
+    }
+    const keepsData = await hasPendingWork(workspace);
+    await this.#close({ status, keepsData, signOutNotice: keepsData ? 'workKept' : null });
+    // Sign-out must work offline. A token that is not revoked here is no longer stored, and expires.
+    workspace.api.logout().catch(() => {});
+  }
+
+  async #close({ status, keepsData, signOutNotice }) {
+    const { credentials, workspace } = this;
+    await credentials.remove();
+    this.#setState({ ...NO_USER, status, signOutNotice });
+    if (keepsData) return workspace.close();
+    await workspace.erase().catch(() => this.#setState({ signOutNotice: 'eraseFailed' }));
+  }
+}

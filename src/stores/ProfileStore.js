@@ -1,0 +1,46 @@
+/** Keeps the cached profile of the signed-in user equal to the server's. */
+export class ProfileStore {
+  #api;
+  #credentials;
+  #lastRequest = Promise.resolve();
+
+  constructor({ api, credentials }) {
+    this.#api = api;
+    this.#credentials = credentials;
+  }
+
+  /** Needs a connection. `password` is required when `email` changes. */
+  updateProfile({ name, organisation, email, password }) {
+    return this.#runInOrder(async () => {
+      const user = await this.#api.updateAccount({ name, organisation, email, password });
+      await this.#credentials.update({ user });
+    });
+  }
+
+  /** Takes effect at once, offline too, and reaches the server with the next connection. */
+  async setDefaultLungMethod(lungMethod) {
+    await this.#credentials.update({ unsentLungMethod: lungMethod });
+    this.syncInBackground();
+  }
+
+  /** Never rejects: the cached profile stays valid, and the next connection tries again. */
+  syncInBackground() {
+    return this.#runInOrder(() => this.#sync()).catch(() => {});
+  }
+
+  async #sync() {
+    const defaultLungMethod = this.#credentials.unsentLungMethod;
+    const user = await (defaultLungMethod
+      ? this.#api.updateAccount({ defaultLungMethod })
+      : this.#api.getAccount());
+    const isSent = this.#credentials.unsentLungMethod === defaultLungMethod;
+    await this.#credentials.update({ user, ...(isSent && { unsentLungMethod: null }) });
+  }
+
+  /** One request at a time, so that a slow response cannot overwrite a newer profile. */
+  #runInOrder(sendRequest) {
+    const result = this.#lastRequest.then(sendRequest);
+    this.#lastRequest = Promise.allSettled([result]);
+    return result;
+  }
+}
