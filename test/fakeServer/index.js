@@ -1,0 +1,2 @@
+export { createFakeServer } from './createFakeServer';
+export { TEST_PASSWORD } from './createFixtures';
