@@ -1,0 +1,11 @@
+/** An event source. `subscribe` returns the function that unsubscribes. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
