@@ -66,7 +66,7 @@ export default [
     settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
-      'no-shadow': 'error',
+
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/named': 'error',

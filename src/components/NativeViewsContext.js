@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The platform's `Image` and `DatePicker` components. */
+export const NativeViewsContext = createContext(null);

@@ -1,0 +1,13 @@
+import { Text as NativeText } from 'react-native';
+import { typography, useTheme } from '../styles';
+
+/** `variant` is a key of `typography`, and `color` a role of the theme. */
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...textProps}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

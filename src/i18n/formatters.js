@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { parseCalendarDate } from '../domain/calendarDate';
+import { LANGUAGES } from './languages';
+
+const MAXIMUM_FRACTION_DIGITS = 2;
+
+/** Returns one formatter per number of fraction digits. A value above zero never formats as 0. */
+function createNumberFormatters(locale, { style, scale }) {
+  return Array.from({ length: MAXIMUM_FRACTION_DIGITS + 1 }, (_, fractionDigits) => {
+    const numberFormat = new Intl.NumberFormat(locale, {
+      style,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+    const smallestValue = 10 ** -fractionDigits / scale;
+    return (value) =>
+      value > 0 && value < smallestValue / 2
+        ? `<${numberFormat.format(smallestValue)}`
+        : numberFormat.format(value);
+  });
+}
+
+function buildFormatters(language) {
+  const { locale } = LANGUAGES[language];
+  const decimalFormatters = createNumberFormatters(locale, { style: 'decimal', scale: 1 });
+  const percentFormatters = createNumberFormatters(locale, { style: 'percent', scale: 100 });
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+  function createDateFormatter(options) {
+    const dateFormat = new Intl.DateTimeFormat(locale, options);
+    return (calendarDate) => dateFormat.format(parseCalendarDate(calendarDate));
+  }
+
+  const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
+  const isInCurrentYear = (calendarDate) => calendarDate.startsWith(`${new Date().getFullYear()}-`);
+
+  return {
+    formatNumber: (value, fractionDigits = 0) => decimalFormatters[fractionDigits](value),
+    formatPercent: (fraction, fractionDigits = 0) => percentFormatters[fractionDigits](fraction),
+    formatDate,
+    formatDayAndMonth,
+    formatShortDate: (calendarDate) =>
+      isInCurrentYear(calendarDate) ? formatDayAndMonth(calendarDate) : formatDate(calendarDate),
+    formatWeekday: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
+    formatMonth: createDateFormatter({ month: 'short' }),
+    formatMonthAndYear: createDateFormatter({ month: 'short', year: 'numeric' }),
+    formatDateTime: (timestamp) => dateTimeFormat.format(new Date(timestamp)),
+  };
+}
+
+const formattersByLanguage = {};
+
+/** Date formatters take a calendar date (`YYYY-MM-DD`); `formatDateTime` takes a timestamp. */
+export function createFormatters(language) {
+  formattersByLanguage[language] ??= buildFormatters(language);
+  return formattersByLanguage[language];
+}
+
+export function useFormatters() {
+  return createFormatters(useTranslation().i18n.language);
+}
