@@ -1,4 +1,4 @@
-import { createPlaceholders } from './sql';
+import { createAssignments, createPlaceholders } from './sql';
 import { encodeFields } from './syncedTables';
 
 // Statements for the user's edits. `time` is the device's time in milliseconds. SQLite computes
@@ -7,8 +7,6 @@ const SERVER_TIME = '? + (SELECT clockOffset FROM ServerState)';
 
 /** A SET clause that marks a row as edited. Its one variable is the device's time. */
 export const MARK_EDITED = `updatedAt = MAX(${SERVER_TIME}, updatedAt + 1), isPending = 1, rejectionCode = NULL`;
-
-const createAssignments = (columns) => columns.map((column) => `${column} = ?`).join(', ');
 
 export function createInsertStatement(table, id, fieldValues, time) {
   return [

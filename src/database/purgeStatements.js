@@ -1,16 +1,17 @@
-import { PIG_CHILD_TABLES } from './syncedTables';
+import { PENDING_WORK } from './pendingRows';
+import { PIG_CHILD_TABLES, SCORE_TABLES, TABLES } from './syncedTables';
 
 // Statements that remove rows from this phone without telling the server. Each `idQuery` is a
 // SELECT of ids that must return the same ids after the rows below them are gone.
 
-export function createPhotoPurgeStatements(idQuery, parameters = []) {
+function createPhotoPurgeStatements(idQuery, parameters = []) {
   return [
     [`UPDATE PhotoFile SET uploadState = 'purged' WHERE photoId IN (${idQuery})`, parameters],
     [`DELETE FROM Photo WHERE id IN (${idQuery})`, parameters],
   ];
 }
 
-export function createPigPurgeStatements(idQuery, parameters = []) {
+function createPigPurgeStatements(idQuery, parameters = []) {
   return [
     [
       `UPDATE PhotoFile SET uploadState = 'purged'
@@ -25,7 +26,7 @@ export function createPigPurgeStatements(idQuery, parameters = []) {
   ];
 }
 
-export function createSessionPurgeStatements(idQuery, parameters = []) {
+function createSessionPurgeStatements(idQuery, parameters = []) {
   const pigIdQuery = `SELECT id FROM PigRecord WHERE sessionId IN (${idQuery})`;
   return [
     ...createPigPurgeStatements(pigIdQuery, parameters),
@@ -42,4 +43,48 @@ export function createFarmPurgeStatements(idQuery, parameters = []) {
     [`DELETE FROM FarmMember WHERE farmId IN (${idQuery})`, parameters],
     [`DELETE FROM Farm WHERE id IN (${idQuery})`, parameters],
   ];
+}
+
+/** Removes the deleted rows that the server knows about. */
+export function createTombstonePurgeStatements() {
+  const isAcceptedTombstone = 'deleted = 1 AND isPending = 0';
+  const hasPigs = 'EXISTS (SELECT 1 FROM PigRecord WHERE sessionId = Session.id)';
+  return [
+    ...[...Object.values(SCORE_TABLES), TABLES.SessionConclusion].map(({ name }) => [
+      `DELETE FROM ${name} WHERE ${isAcceptedTombstone}`,
+      [],
+    ]),
+    ...createPhotoPurgeStatements(`SELECT id FROM Photo WHERE ${isAcceptedTombstone}`),
+    ...createPigPurgeStatements(`SELECT id FROM PigRecord WHERE ${isAcceptedTombstone}`),
+    // A deleted session that still has a pig is restored once the server receives that pig.
+    ...createSessionPurgeStatements(
+      `SELECT id FROM Session WHERE ${isAcceptedTombstone} AND NOT ${hasPigs}`,
+    ),
+  ];
+}
+
+/** Removes the farms that the user can no longer access, except sessions with pending work. */
+export function createLostFarmPurgeStatements() {
+  const lostFarmIds = "SELECT id FROM Farm WHERE accessStatus <> 'active'";
+  const lostSessionIds = `SELECT id FROM Session WHERE farmId IN (${lostFarmIds})`;
+  return [
+    // The server can no longer restore a session that was deleted under this phone's unsent pigs.
+    [
+      `UPDATE Session SET deleted = 0 WHERE deleted = 1 AND farmId IN (${lostFarmIds})
+         AND EXISTS (SELECT 1 FROM PigRecord WHERE sessionId = Session.id AND deleted = 0)`,
+      [],
+    ],
+    ...createSessionPurgeStatements(
+      `${lostSessionIds}
+       AND (deleted = 1 OR id NOT IN (SELECT sessionId FROM (${PENDING_WORK}) AS pending))`,
+    ),
+    ...createFarmPurgeStatements(
+      `${lostFarmIds} AND NOT EXISTS (SELECT 1 FROM Session WHERE farmId = Farm.id)`,
+    ),
+  ];
+}
+
+export async function hasLostFarms(database) {
+  const rows = await database.queryRows("SELECT 1 FROM Farm WHERE accessStatus <> 'active'");
+  return rows.length > 0;
 }

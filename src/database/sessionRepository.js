@@ -6,6 +6,7 @@ import {
   createUpsertStatements,
   MARK_EDITED,
 } from './editStatements';
+import { LIVE_PHOTO_FILES } from './pendingRows';
 import { toPosition } from './scoringPositions';
 import { createSearchPattern } from './sql';
 import { decodeFields, TABLES } from './syncedTables';
@@ -17,9 +18,7 @@ const SELECT_SESSIONS = `
       AS authorName,
     (SELECT text FROM SessionConclusion WHERE sessionId = Session.id AND deleted = 0) AS conclusion,
     (SELECT COUNT(*) FROM PigRecord WHERE sessionId = Session.id AND deleted = 0) AS pigCount,
-    (SELECT COUNT(*) FROM PhotoFile
-       CROSS JOIN Photo ON Photo.id = PhotoFile.photoId AND Photo.deleted = 0
-       CROSS JOIN PigRecord ON PigRecord.id = Photo.pigId AND PigRecord.deleted = 0
+    (SELECT COUNT(*) FROM ${LIVE_PHOTO_FILES}
        WHERE uploadState = 'failed' AND PigRecord.sessionId = Session.id) AS failedPhotoCount
   FROM Session CROSS JOIN Farm ON Farm.id = Session.farmId
   WHERE Session.deleted = 0`;

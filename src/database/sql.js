@@ -21,3 +21,7 @@ export function createSearchPattern(text) {
   };
   return `*${[...text].map(toCharacterClass).join('')}*`;
 }
+
+export function createAssignments(columns) {
+  return columns.map((column) => `${column} = ?`).join(', ');
+}
