@@ -1148,39 +1148,64 @@ components:
     ReferenceImage:
       type: object
       required:
-        [
-          id,
-          organ,
-          condition,
-          score,
-          role,
-          label,
-          caption,
-          trueValues,
-          credit,
-          remoteKey,
-          url,
-          byteCount,
-          version,
-        ]
+        - id
+        - organ
+        - condition
+        - label
+        - score
+        - caption
+        - trueValues
+        - isThumbnail
+        - isIllustration
+        - credit
+        - remoteKey
+        - url
+        - byteCount
+        - version
       properties:
         id: { type: string }
         organ: { $ref: '#/components/schemas/Organ' }
-        condition: { type: string }
-        score: { type: string }
-        role: { type: string }
+        condition:
+          type: string
+          enum:
+            - pneumonia
+            - lobe
+            - pleurisy
+            - aspiration
+            - lobeAspiration
+            - ileitis
+            - normalHeart
+            - pericarditis
+            - myocarditis
+            - otherHeart
+            - milkSpots
+            - discoloration
+            - abscess
         label: { $ref: '#/components/schemas/LocalizedText' }
+        score:
+          type: string
+          description: The true score of the condition under any lung method, such as `35%` or `2`.
         caption: { $ref: '#/components/schemas/LocalizedText' }
-        trueValues: { type: object, additionalProperties: true }
-        credit: { type: [string, 'null'] }
+        trueValues:
+          type: object
+          additionalProperties: true
+          description: What the image shows. docs/catalogue.md lists the fields of each condition.
+        isThumbnail:
+          type: boolean
+          description: Score buttons may show the image, and calibration never does.
+        isIllustration: { type: boolean }
+        credit: { type: string }
         remoteKey: { type: string }
         url: { type: string, description: The path of the file relative to the address of the API. }
         byteCount: { $ref: '#/components/schemas/Count' }
         version: { $ref: '#/components/schemas/Count' }
     ReferenceImageChanges:
       type: object
-      required: [version, images, removedIds]
+      required: [epoch, version, images, removedIds]
       properties:
+        epoch:
+          type: string
+          description: Changes when the server is restored from a backup. List again from version 0.
         version: { $ref: '#/components/schemas/Count' }
         images:
           type: array

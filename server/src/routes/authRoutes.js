@@ -1,0 +1,51 @@
+import { Router } from 'express';
+import { selectLanguage } from '../mail/messages.js';
+import { limitByAddress, limitByEmail } from '../middleware/rateLimiting.js';
+import { registerUser, signIn, signOut } from '../services/authService.js';
+import { confirmPasswordReset, requestPasswordReset } from '../services/passwordService.js';
+
+export function createAuthRouter(dependencies) {
+  const router = Router();
+
+  router.post(
+    '/auth/register',
+    limitByAddress(dependencies, 'register'),
+    async (request, response) => {
+      response.status(201).json(await registerUser(dependencies, request.body));
+    },
+  );
+
+  router.post(
+    '/auth/login',
+    limitByAddress(dependencies, 'login'),
+    limitByEmail(dependencies, 'login'),
+    async (request, response) => {
+      response.json(await signIn(dependencies, request.body));
+    },
+  );
+
+  router.post('/auth/logout', async (request, response) => {
+    await signOut(dependencies, request.tokenHash);
+    response.sendStatus(204);
+  });
+
+  router.post(
+    '/auth/password-reset',
+    limitByAddress(dependencies, 'reset'),
+    limitByEmail(dependencies, 'reset'),
+    async (request, response) => {
+      await requestPasswordReset(dependencies, request.body.email, selectLanguage(request));
+      response.sendStatus(204);
+    },
+  );
+
+  router.post(
+    '/auth/password-reset/confirm',
+    limitByAddress(dependencies, 'resetCode'),
+    async (request, response) => {
+      response.json(await confirmPasswordReset(dependencies, request.body));
+    },
+  );
+
+  return router;
+}
