@@ -2,9 +2,9 @@ import { action, computed, makeObservable, observable, observableRef, reaction }
 
 import { createApiClient } from '../api/createApiClient';
 import { Credentials } from './Credentials';
-import { ProfileStore } from './ProfileStore';
+import { AccountStore } from './AccountStore';
 
-const NO_USER = { credentials: null, workspace: null, profileStore: null };
+const NO_USER = { credentials: null, workspace: null, accountStore: null };
 
 /** A count that cannot be read counts as pending work, because erasing cannot be undone. */
 function hasPendingWork(workspace) {
@@ -20,7 +20,7 @@ export class AuthStore {
   status = 'restoring';
   credentials = null;
   workspace = null;
-  profileStore = null;
+  accountStore = null;
   /** Why the status is 'failed'. */
   openError = null;
   /** @type {null | 'workKept' | 'accountDeleted' | 'eraseFailed'} The result of the last sign-out. */
@@ -44,7 +44,7 @@ export class AuthStore {
       status: observable,
       credentials: observableRef,
       workspace: observableRef,
-      profileStore: observableRef,
+      accountStore: observableRef,
       openError: observableRef,
       signOutNotice: observable,
       user: computed,
@@ -52,8 +52,8 @@ export class AuthStore {
       needsSignIn: computed,
     });
     this.#stopProfileSync = reaction(
-      () => connectivityStore.isOnline && !this.isTokenRejected && this.profileStore,
-      (profileStore) => profileStore && profileStore.syncInBackground(),
+      () => connectivityStore.isOnline && !this.isTokenRejected && this.accountStore,
+      (accountStore) => accountStore && accountStore.syncInBackground(),
     );
   }
 
@@ -158,8 +158,8 @@ export class AuthStore {
       getUser: () => credentials.user,
       isAuthorized: () => !credentials.isTokenRejected,
     });
-    const profileStore = new ProfileStore({ api, credentials });
-    this.#setState({ status: 'signedIn', credentials, workspace, profileStore });
+    const accountStore = new AccountStore({ api, credentials });
+    this.#setState({ status: 'signedIn', credentials, workspace, accountStore });
   }
 
   async #signOutAndClose(status) {

@@ -1,5 +1,5 @@
-/** Keeps the cached profile of the signed-in user equal to the server's. */
-export class ProfileStore {
+/** Changes the signed-in user's account on the server, and keeps the cached profile current. */
+export class AccountStore {
   #api;
   #credentials;
   #lastRequest = Promise.resolve();
@@ -15,6 +15,14 @@ export class ProfileStore {
       const user = await this.#api.updateAccount({ name, organisation, email, password });
       await this.#credentials.update({ user });
     });
+  }
+
+  changePassword({ currentPassword, newPassword }) {
+    return this.#api.changePassword({ currentPassword, newPassword });
+  }
+
+  getDeletionPreview() {
+    return this.#api.getAccountDeletionPreview();
   }
 
   /** Takes effect at once, offline too, and reaches the server with the next connection. */

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { useToast } from '../../components/Toast';
+import fieldLimits from '../../domain/fieldLimits.json';
+import { useApiForm } from '../hooks/useApiForm';
+import { useRootStore } from '../hooks/useRootStore';
+import { NewPasswordField } from '../shared/accountFields';
+import { ApiFormScreen } from '../shared/ApiFormScreen';
+
+export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { authStore } = useRootStore();
+
+  async function resetPassword(values) {
+    const previousUserId = authStore.user?.id;
+    await authStore.resetPassword(values);
+    showToast(t('account.changePassword.done'));
+    // Any other user gets a new navigator, which starts on Home.
+    if (previousUserId && authStore.user?.id === previousUserId) navigation.popToTop();
+  }
+
+  const form = useApiForm({
+    defaultValues: { code: initialCode, password: '' },
+    onSubmit: resetPassword,
+    fieldsByErrorCode: { invalid_code: 'code' },
+  });
+  const isCodeExpected = initialCode === '';
+
+  return (
+    <ApiFormScreen
+      title={t('account.reset.title')}
+      introduction={
+        isCodeExpected
+          ? t('account.reset.confirmIntroduction')
+          : t('account.reset.linkIntroduction')
+      }
+      form={form}
+      submitButton={{ label: t('account.reset.submit') }}
+    >
+      {isCodeExpected && recipient && (
+        <Banner
+          tone="primary"
+          icon="email-check-outline"
+          title={t('account.reset.sentTitle')}
+          message={t('account.reset.sentMessage', { email: recipient })}
+        />
+      )}
+      <FormTextField
+        {...form.getFieldProps('code', 'password')}
+        label={t('account.reset.code')}
+        placeholder={t('account.reset.codePlaceholder')}
+        limits={fieldLimits.Code}
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <NewPasswordField {...form.getFieldProps('password')} />
+      <Button variant="text" label={t('account.reset.sendNewCode')} onPress={onRequestNewCode} />
+    </ApiFormScreen>
+  );
+}

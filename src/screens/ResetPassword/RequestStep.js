@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useApiForm } from '../hooks/useApiForm';
+import { useRootStore } from '../hooks/useRootStore';
+import { EmailField } from '../shared/accountFields';
+import { ApiFormScreen } from '../shared/ApiFormScreen';
+
+/** `onContinue` gets the address that a code was requested for, or null if none was. */
+export function RequestStep({ initialEmail, onContinue }) {
+  const { t } = useTranslation();
+  const { authStore } = useRootStore();
+
+  async function requestCode({ email }) {
+    await authStore.requestPasswordReset(email);
+    onContinue(email.trim());
+  }
+
+  const form = useApiForm({ defaultValues: { email: initialEmail }, onSubmit: requestCode });
+
+  return (
+    <ApiFormScreen
+      title={t('account.reset.title')}
+      introduction={t('account.reset.requestIntroduction')}
+      form={form}
+      submitButton={{ label: t('account.reset.sendCode') }}
+    >
+      <EmailField {...form.getFieldProps('email')} />
+      <Button variant="text" label={t('account.reset.haveCode')} onPress={() => onContinue(null)} />
+    </ApiFormScreen>
+  );
+}
