@@ -42,7 +42,10 @@ module.exports = {
       ...sharedConfig,
       displayName: 'legacy-sqlite',
       globals: { SQLITE_ENGINE: 'legacy' },
-      testMatch: ['<rootDir>/{src/database,src/sync,test/sync,test/support}/**/*.test.js'],
+      testMatch: [
+        '<rootDir>/{src/database,src/sync,test/sync}/**/*.test.js',
+        '<rootDir>/test/support/createTestPlatform.test.js',
+      ],
     },
     {
       ...sharedConfig,

@@ -42,6 +42,7 @@ export async function startMailbox() {
     smtpUrl: `smtp://127.0.0.1:${listener.address().port}`,
     messages,
     findLatestMessage: (address) => messages.findLast((message) => message.to === address),
+    clear: () => void messages.splice(0),
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

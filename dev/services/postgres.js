@@ -2,9 +2,14 @@ import pg from 'pg';
 import { DevError } from './DevError';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres';
+const EXAMPLE_URL = 'postgres://user:password@host:5432/postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-const getServerUrl = () => process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+function getServerUrl() {
+  const url = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(url)) throw new DevError(`DATABASE_URL must have the form ${EXAMPLE_URL}`);
+  return url;
+}
 
 /** Runs `sql` in the database that DATABASE_URL names, which only serves to manage others. */
 async function queryServer(sql, parameters) {
@@ -18,17 +23,23 @@ async function queryServer(sql, parameters) {
     throw new DevError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} as ${client.user} ` +
         `(${error.message || error.code}).\nStart it, or set DATABASE_URL to a role that may ` +
-        'create databases: postgres://user:password@host:5432/postgres',
+        `create databases: ${EXAMPLE_URL}`,
     );
   }
   return client.query(sql, parameters).finally(() => client.end());
 }
 
-/** Creates the database `name` unless it exists, and returns its URL. */
-export async function ensureDatabase(name) {
-  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (rowCount === 0) await queryServer(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+export function getDatabaseUrl(name) {
   return Object.assign(new URL(getServerUrl()), { pathname: name }).href;
+}
+
+export async function hasDatabase(name) {
+  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [name]);
+  return rowCount > 0;
+}
+
+export async function createDatabase(name) {
+  await queryServer(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 }
 
 export async function dropDatabase(name) {

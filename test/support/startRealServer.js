@@ -10,7 +10,7 @@ import {
   startApiServer,
 } from '../../dev/services/apiServer';
 import { startMailbox } from '../../dev/services/mailbox';
-import { dropDatabase, ensureDatabase } from '../../dev/services/postgres';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/services/postgres';
 
 /**
  * Starts `processCount` server processes that share a temporary database, storage directory and
@@ -19,7 +19,8 @@ import { dropDatabase, ensureDatabase } from '../../dev/services/postgres';
 export async function startRealServer({ processCount = 1, env: extraEnv } = {}) {
   assertServerInstalled();
   const databaseName = `pluckscore_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = await ensureDatabase(databaseName);
+  await createDatabase(databaseName);
+  const databaseUrl = getDatabaseUrl(databaseName);
   const storageDirectory = await mkdtemp(join(tmpdir(), 'pluckscore-storage-'));
   const mailbox = await startMailbox();
   const env = {

@@ -1,0 +1,15 @@
+export const DEMO_PASSWORD = 'pluckscore-demo';
+
+export const DEMO_USERS = {
+  vet: { name: 'Demo Vet', email: 'vet@pluckscore.example', organisation: 'Demo Swine Practice' },
+  manager: {
+    name: 'Demo Farm Manager',
+    email: 'manager@pluckscore.example',
+    organisation: 'Demo Pig Farms',
+  },
+  trainee: {
+    name: 'Demo Trainee',
+    email: 'trainee@pluckscore.example',
+    organisation: 'Demo Veterinary School',
+  },
+};
