@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { screenContentStyle } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useReferenceText } from '../../i18n/referenceText';
+import { createStylesHook, radius, sizes, spacing } from '../../styles';
+import { ReferenceImage } from '../shared/ReferenceImage';
+
+/** Splits each section into rows of `columnCount` cells; the last row is padded with undefined. */
+function createRows(sections, columnCount) {
+  return sections.flatMap((section) =>
+    Array.from({ length: Math.ceil(section.images.length / columnCount) }, (_, rowIndex) => ({
+      key: section.images[rowIndex * columnCount].id,
+      section,
+      isFirst: rowIndex === 0,
+      cells: Array.from(
+        { length: columnCount },
+        (__, columnIndex) => section.images[rowIndex * columnCount + columnIndex],
+      ),
+    })),
+  );
+}
+
+function ImageTile({ image, isScoreFirst, method, onPress }) {
+  const styles = useStyles();
+  const { getLabel, formatScore } = useReferenceText(method);
+  const lines = [getLabel(image), formatScore(image)];
+  const [title, subtitle] = isScoreFirst ? lines.reverse() : lines;
+  return (
+    <Touchable aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
+      <ReferenceImage image={image} style={styles.image} />
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { topic, lobeCode, images } = section;
+  return (
+    <>
+      {isFirst && (
+        <SectionHeading
+          title={lobeCode ? t(`domain.lobe.${lobeCode}`) : t(`catalogue.topic.${topic.id}`)}
+          note={t('catalogue.pictureCount', { count: images.length })}
+          style={styles.heading}
+        />
+      )}
+      <View style={styles.row}>
+        {cells.map((image, index) => (
+          <View key={image?.id ?? index} style={styles.cell}>
+            {image && (
+              <ImageTile
+                image={image}
+                isScoreFirst={topic.scale !== null}
+                method={method}
+                onPress={() => onOpenImage(image.id)}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function ImageGrid({ sections, method, onOpenImage, ...listProps }) {
+  const columnCount = useWindowDimensions().width >= sizes.contentWidth ? 3 : 2;
+  return (
+    <FlatList
+      {...listProps}
+      data={createRows(sections, columnCount)}
+      renderItem={({ item }) => <ImageRow row={item} method={method} onOpenImage={onOpenImage} />}
+      windowSize={5}
+      contentContainerStyle={screenContentStyle}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  heading: { marginVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
+  cell: { flex: 1 },
+  tile: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  image: { aspectRatio: 1 },
+  texts: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+}));
