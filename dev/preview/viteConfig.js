@@ -42,7 +42,11 @@ export function createViteConfig({ isProduction }) {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { input: PAGE_PATHS, moduleTypes },
+      rolldownOptions: {
+        input: PAGE_PATHS,
+        moduleTypes,
+        checks: { moduleLevelDirective: false, pluginTimings: false },
+      },
     },
   };
 }

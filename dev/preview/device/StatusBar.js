@@ -5,7 +5,9 @@ import { useDeviceSettings } from '../deviceSettings';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
-/** The shapes clip a filter that inverts the app's background, so they contrast with any screen. */
+// White layers that invert the app's background, then remove its hue, contrast with any screen.
+const BLEND_MODES = ['difference', 'saturation', 'overlay'];
+
 export function StatusBar({ settings }) {
   const { isAirplaneMode } = useDeviceSettings(settings);
   const [now, setNow] = useState(Date.now);
@@ -18,25 +20,13 @@ export function StatusBar({ settings }) {
   const icons = [glyphs[isAirplaneMode ? 'airplane' : 'signal-cellular-2'], glyphs['battery-80']];
   return (
     <div aria-hidden>
-      <div className="status-bar" />
+      {BLEND_MODES.map((mixBlendMode) => (
+        <div key={mixBlendMode} className="status-bar" style={{ mixBlendMode }}>
+          <strong>{lightFormat(now, 'HH:mm')}</strong>
+          <span>{String.fromCodePoint(...icons)}</span>
+        </div>
+      ))}
       <div className="home-indicator" />
-      <svg className="status-bar-shapes">
-        <clipPath id="status-bar-shapes">
-          <text x="28" y="29" fontFamily="Inter-SemiBold" fontSize="15">
-            {lightFormat(now, 'HH:mm')}
-          </text>
-          <text
-            x="100%"
-            dx="-68"
-            y="31"
-            fontFamily="MaterialDesignIcons"
-            fontSize="17"
-            letterSpacing="5"
-          >
-            {String.fromCodePoint(...icons)}
-          </text>
-        </clipPath>
-      </svg>
     </div>
   );
 }

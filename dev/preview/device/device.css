@@ -10,9 +10,6 @@
     --inset-top: 24px;
     --inset-bottom: 0px;
   }
-  .status-bar {
-    top: -11px;
-  }
   .home-indicator {
     display: none;
   }
@@ -69,23 +66,24 @@ body > div[style*='safe-area-inset'] {
   text-align: center;
 }
 
-:where(.status-bar, .home-indicator, .status-bar-shapes) {
+.status-bar,
+.home-indicator {
   position: fixed;
   z-index: 10002;
   pointer-events: none;
 }
-:where(.status-bar, .status-bar-shapes) {
-  top: 0;
-  left: 0;
-  width: 100%;
-  height: 44px;
-}
-.status-bar,
-.home-indicator {
-  backdrop-filter: grayscale(1) invert(1) contrast(20);
-}
 .status-bar {
-  clip-path: url(#status-bar-shapes);
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: var(--inset-top);
+  padding: 0 24px 0 28px;
+  color: #fff;
+}
+.status-bar span {
+  font: 17px MaterialDesignIcons;
+  letter-spacing: 5px;
 }
 .home-indicator {
   bottom: 7px;
@@ -93,6 +91,7 @@ body > div[style*='safe-area-inset'] {
   width: 120px;
   height: 4px;
   border-radius: 2px;
+  background: light-dark(#12211f, #e8efed);
 }
 
 .notification {

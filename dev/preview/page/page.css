@@ -22,7 +22,7 @@ main {
 .device-frame {
   flex: none;
   border: 10px solid #101817;
-  background: light-dark(#f4f6f5, #0d1514);
+  background: #101817;
   box-shadow: 0 18px 44px #0a3b3833;
 }
 
