@@ -1,4 +1,4 @@
-import { createFieldSource, LIVER_SCORE_SOURCE } from './metrics';
+import { createFieldSource, LIVER_SCORE_SOURCE, LIVER_SCORES } from './metrics';
 import { HEART_SEVERITIES, ILEITIS_GRADES, MILK_SPOT_BANDS, PLEURISY_GRADES } from './organs';
 import { sumCounts } from './statistics';
 import { countValues } from './valueCounts';
@@ -56,7 +56,7 @@ export const DISTRIBUTIONS = {
     ...createFieldSource('heart', 'severity'),
     getBins: () => createGradeBins(HEART_SEVERITIES),
   },
-  liverFindings: { ...LIVER_SCORE_SOURCE, getBins: () => createGradeBins([0, 1, 2, 3]) },
+  liverFindings: { ...LIVER_SCORE_SOURCE, getBins: () => createGradeBins(LIVER_SCORES) },
   milkSpotBand: {
     ...createFieldSource('liver', 'milkSpotBand', (band) => MILK_SPOT_BANDS.indexOf(band)),
     getBins: () => MILK_SPOT_BINS,

@@ -1,5 +1,11 @@
 import { LOBE_CODES, LUNG_METHODS } from './lungMethods';
-import { AFFECTED_SEGMENTS, ORGAN_DEFINITIONS, PLEURISY_GRADES } from './organs';
+import {
+  AFFECTED_SEGMENTS,
+  HEART_SEVERITIES,
+  ILEITIS_GRADES,
+  ORGAN_DEFINITIONS,
+  PLEURISY_GRADES,
+} from './organs';
 import {
   calculateMean,
   calculateMeanInterval,
@@ -45,6 +51,9 @@ const STATISTICS = {
 export function createFieldSource(organ, field, convertValue = (value) => value) {
   return { organ, fields: [field], getValue: (score) => convertValue(score[field]) };
 }
+
+/** The liver's score is its number of findings. */
+export const LIVER_SCORES = [0, 1, 2, 3];
 
 export const LIVER_SCORE_SOURCE = {
   organ: 'liver',
@@ -129,6 +138,11 @@ export const MAIN_FIGURES = {
     distributionId: 'liverFindings',
   },
 };
+
+export function getMaximumScore(organ, lungMethod) {
+  const scores = { intestine: ILEITIS_GRADES, heart: HEART_SEVERITIES, liver: LIVER_SCORES };
+  return organ === 'lung' ? LUNG_METHODS[lungMethod].maximumTotal : Math.max(...scores[organ]);
+}
 
 export function listMetricIds(organ) {
   return Object.keys(METRICS).filter((metricId) => METRICS[metricId].organ === organ);

@@ -7,8 +7,8 @@ import { calculateMedian } from './statistics';
 import { countValues } from './valueCounts';
 
 /** Above this many batches, a line through every one of them is a scribble. */
-const DENSE_POINT_COUNT = 40;
-export const MOVING_MEDIAN_WINDOW = 15;
+export const DENSE_POINT_COUNT = 40;
+const MOVING_MEDIAN_WINDOW = 15;
 
 const DEFAULT_MARGIN = { top: 10, right: 12, bottom: 24, left: 40 };
 const MINIMUM_SPAN_DAYS = 14;

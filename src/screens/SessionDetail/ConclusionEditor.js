@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useConclusionDraft } from './useConclusionDraft';
+
+/** Closes only when the text is stored, or when the user has agreed to lose what is not. */
+export function ConclusionEditor({ session, onClose }) {
+  const { t } = useTranslation();
+  const { text, errorMessage, changeText, saveText, discardText } = useConclusionDraft(session);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  async function finishEditing() {
+    if (await saveText()) {
+      onClose();
+    }
+  }
+
+  async function dismissEditor() {
+    if (await saveText()) {
+      onClose();
+    } else {
+      setIsConfirmingDiscard(true);
+    }
+  }
+
+  function discardChanges() {
+    discardText();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('results.conclusion.title')}
+      footer={<Button label={t('common.done')} onPress={finishEditing} />}
+      onClose={dismissEditor}
+    >
+      <TextField
+        multiline
+        autoFocus
+        label={t('results.conclusion.label')}
+        hint={t('results.conclusion.hint')}
+        error={errorMessage}
+        value={text}
+        onChangeText={changeText}
+      />
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </Sheet>
+  );
+}
