@@ -10,14 +10,13 @@ import { ScenarioRunner } from './ScenarioRunner';
 import { describeRunningTarget, startTemporaryTarget } from './startTarget';
 import { VARIANTS } from './variants';
 
-const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 20_000;
 const NAVIGATION_TIMEOUT_MS = 90_000;
 
 const OPTIONS = {
   variant: { type: 'string', default: Object.keys(VARIANTS).join() },
   url: { type: 'string' },
-  jobs: { type: 'string', default: '2' },
+  jobs: { type: 'string', default: '1' },
   full: { type: 'boolean' },
   sheets: { type: 'boolean' },
 };
@@ -34,10 +33,18 @@ async function listTasks(prefixes, variantNames) {
   );
 }
 
-async function runTasks(runner, tasks, jobCount) {
+/** Each runner needs a context of its own: tabs that share a window corrupt each other's captures. */
+async function createRunner(browser, options) {
+  const context = await browser.newContext({ deviceScaleFactor: 2 });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  return new ScenarioRunner({ context, ...options });
+}
+
+async function runTasks(runners, tasks) {
   const results = [];
   const queue = tasks.entries();
-  async function runJob() {
+  async function runJob(runner) {
     for (const [index, { scenario, variantName }] of queue) {
       results[index] = await runner.run(scenario, variantName);
       const { errors, layoutProblems } = results[index];
@@ -47,7 +54,7 @@ async function runTasks(runner, tasks, jobCount) {
       );
     }
   }
-  await Promise.all(Array.from({ length: jobCount }, runJob));
+  await Promise.all(runners.map(runJob));
   return results;
 }
 
@@ -59,18 +66,13 @@ runCommand(async (addCleanup) => {
     : await startTemporaryTarget(addCleanup);
   const browser = await launchChromium();
   addCleanup(() => browser.close());
-  const context = await browser.newContext({ deviceScaleFactor: 2 });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
 
-  const outputDirectory = OUTPUT_DIRECTORY;
-  const runner = new ScenarioRunner({
-    context,
-    target,
-    outputDirectory,
-    isFullHeight: options.full,
-  });
-  const results = await runTasks(runner, tasks, Math.max(1, Number(options.jobs) || 1));
+  const outputDirectory = join(PROJECT_DIRECTORY, 'screenshots');
+  const runnerOptions = { target, outputDirectory, isFullHeight: options.full };
+  const runners = Array.from({ length: Math.max(1, Number(options.jobs) || 1) }, () =>
+    createRunner(browser, runnerOptions),
+  );
+  const results = await runTasks(await Promise.all(runners), tasks);
   const paths = results.flatMap((result) => result.paths);
   console.log(`\nSaved ${paths.length} screenshots in ${outputDirectory}`);
   if (options.sheets) {
