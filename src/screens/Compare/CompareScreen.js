@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Card } from '../../components/Card';
-import { ComparisonHeader, ComparisonRow } from '../../components/charts/ComparisonTable';
+import { ComparisonHeader, ComparisonRow } from '../../components/results/ComparisonTable';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';

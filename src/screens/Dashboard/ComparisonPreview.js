@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ComparisonHeader, ComparisonRow } from '../../components/charts/ComparisonTable';
+import { ComparisonHeader, ComparisonRow } from '../../components/results/ComparisonTable';
 import { MINIMUM_COMPARED_SESSIONS } from '../../domain/comparison';
 import { MAIN_FIGURES, METRICS } from '../../domain/metrics';
 import { ROUTES } from '../../navigation/routes';

@@ -12,7 +12,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { CompareCard } from './CompareCard';
 import { DashboardFilters } from './DashboardFilters';
 import { loadDashboard } from './loadDashboard';
-import { createPeriod } from './periods';
+import { createPeriod } from '../../domain/periods';
 import { TrendCard } from './TrendCard';
 
 function NoSessionsState({ onStart }) {

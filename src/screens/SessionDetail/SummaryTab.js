@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { OrganCard } from '../../components/results/OrganCard';
 import { Text } from '../../components/Text';
 import { isSmallSample } from '../../domain/statistics';
 import { ConclusionCard } from './ConclusionCard';
-import { OrganCard } from './OrganCard';
 import { tabStyles } from './tabStyles';
 
 export function SummaryTab({ session, results, status, onSelectTab }) {

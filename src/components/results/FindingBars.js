@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IntervalBar } from '../../components/charts/IntervalBar';
-import { Divider } from '../../components/Divider';
-import { Text } from '../../components/Text';
+import { IntervalBar } from '../charts/IntervalBar';
+import { Divider } from '../Divider';
+import { Text } from '../Text';
 import { getIntervalAxisLimit } from '../../domain/chartGeometry';
 import { LOBE_CODES } from '../../domain/lungMethods';
 import { MAIN_FIGURES } from '../../domain/metrics';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DistributionChart } from '../../components/charts/DistributionChart';
-import { LobeMap } from '../../components/charts/LobeMap';
-import { Text } from '../../components/Text';
+import { DistributionChart } from '../charts/DistributionChart';
+import { LobeMap } from '../charts/LobeMap';
+import { Text } from '../Text';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ExplainedChange } from '../../components/charts/ExplainedChange';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Text } from '../../components/Text';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ExplainedChange } from './ExplainedChange';
+import { SectionHeading } from '../SectionHeading';
+import { Text } from '../Text';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { isSmallSample } from '../../domain/statistics';
 import { spacing } from '../../styles';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { ChangeBadge } from '../../components/charts/ChangeBadge';
-import { DistributionChart } from '../../components/charts/DistributionChart';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Card } from '../Card';
+import { ChangeBadge } from './ChangeBadge';
+import { DistributionChart } from '../charts/DistributionChart';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { LUNG_METHODS } from '../../domain/lungMethods';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';

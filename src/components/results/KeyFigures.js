@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Explainable } from '../../components/charts/Explainable';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Explainable } from './Explainable';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { getMaximumScore, MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';

@@ -1,5 +1,5 @@
 import { subMonths } from 'date-fns/subMonths';
-import { toCalendarDate } from '../../domain/calendarDate';
+import { toCalendarDate } from './calendarDate';
 
 export const PERIOD_MONTH_COUNTS = [3, 6, 12, 24];
 
