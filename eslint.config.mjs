@@ -18,7 +18,7 @@ const ALLOWED_IMPORTS = {
   database: ['domain'],
   api: ['domain'],
   styles: [],
-  i18n: ['domain'],
+  i18n: ['api/ApiError.js', 'domain'],
   domain: [],
   platform: [],
 };
@@ -94,7 +94,7 @@ export default [
   },
   {
     files: ['src/platform/**', 'index.js'],
-    languageOptions: { globals: { fetch: 'readonly', process: 'readonly' } },
+    languageOptions: { globals: { btoa: 'readonly', fetch: 'readonly', process: 'readonly' } },
   },
   {
     files: ['*.config.{js,mjs}', 'scripts/**', 'dev/**', 'benchmarks/**', ...TEST_FILES],

@@ -3,8 +3,8 @@ import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing } fro
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Tabs within a screen. `options` are `{ value, label }`. */
-export function SegmentedControl({ options, value, onChange, style }) {
+/** Tabs within a screen. `options` are `{ value, label }`; longer labels get wider tabs by default. */
+export function SegmentedControl({ options, value, isEvenlyDivided, onChange, style }) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.track, style]}>
@@ -17,7 +17,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isEvenlyDivided && styles.evenTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -43,6 +43,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+  evenTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

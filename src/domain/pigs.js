@@ -32,3 +32,21 @@ export function fillNormalScores(pig, organs, lungMethod) {
   }
   return { ...pig, scores };
 }
+
+export function listUnscoredOrgans(pig) {
+  return ORGANS.filter((organ) => pig.scores[organ] === null);
+}
+
+/** Takes back the edit from `before` to `after`, and keeps whatever else has changed in `pig`. */
+export function revertPigEdit(pig, { before, after }) {
+  const revertFields = (current, previous, edited, names) => ({
+    ...current,
+    ...Object.fromEntries(
+      names.filter((name) => previous[name] !== edited[name]).map((name) => [name, previous[name]]),
+    ),
+  });
+  return {
+    ...revertFields(pig, before, after, ['pigNo', 'notes']),
+    scores: revertFields(pig.scores, before.scores, after.scores, ORGANS),
+  };
+}

@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import fieldLimits from '../../domain/fieldLimits.json';
+import { sizes, spacing } from '../../styles';
+import { NumberPadSheet } from './NumberPadSheet';
+import { useScoring } from './ScoringContext';
+
+export const PigNumberButton = observer(function PigNumberButton() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const { pigNo, isLocked } = editor;
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('scoring.editPigNumber', { pigNo })}
+        aria-live="polite"
+        disabled={isLocked}
+        onPress={() => setIsEditing(true)}
+        style={styles.button}
+      >
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+          {t('scoring.pig')}
+        </Text>
+        <View style={styles.numberRow}>
+          <Text variant="figure" maxFontSizeMultiplier={1}>
+            {pigNo}
+          </Text>
+          {!isLocked && <Icon name="pencil-outline" size={16} />}
+        </View>
+      </Touchable>
+      {isEditing && (
+        <NumberPadSheet
+          title={t('scoring.pigNumber')}
+          initialValue={pigNo}
+          limits={fieldLimits.PigNumber}
+          validate={(number) =>
+            editor.isNumberTaken(number) ? t('scoring.pigNumberUsed') : undefined
+          }
+          onSubmit={editor.setPigNumber}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  numberRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: -2 },
+});

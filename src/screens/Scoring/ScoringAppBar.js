@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { getSessionTitle } from '../../domain/sessions';
+import { ROUTES } from '../../navigation/routes';
+import { spacing } from '../../styles';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useScoring } from './ScoringContext';
+
+const FinishButton = memo(function FinishButton({ sessionId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { writer } = useWorkspace().scoringStore;
+
+  async function finishScoring() {
+    if (await writer.flush()) {
+      navigation.popTo(ROUTES.SessionDetail, { sessionId });
+    }
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={t('scoring.finish')}
+      onPress={finishScoring}
+      style={styles.finishButton}
+    />
+  );
+});
+
+export const ScoringAppBar = observer(function ScoringAppBar({ isSinglePig }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { writer } = useWorkspace().scoringStore;
+  const { session, pigCount } = useScoring().editor;
+  const subtitle =
+    writer.error === null ? t('scoring.savedCount', { count: pigCount }) : t('scoring.notSaved');
+  return (
+    <AppBar
+      title={getSessionTitle(session)}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      trailing={!isSinglePig && <FinishButton sessionId={session.id} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  finishButton: { marginRight: spacing.md },
+});

@@ -1,0 +1,61 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../../components/SelectField';
+import { AFFECTED_SEGMENTS, ILEITIS_GRADES } from '../../../domain/organs';
+import { useScoring } from '../ScoringContext';
+import { OrganPanel } from './OrganPanel';
+import { ScaleGroup, ScaleRow } from './ScaleGroup';
+import { ScoreButton } from './ScoreButton';
+import { useIsCompactHeight } from './useIsCompactHeight';
+import { useScaleNote } from './useScaleNote';
+
+const GRADE_ROWS = [ILEITIS_GRADES.slice(0, 2), ILEITIS_GRADES.slice(2)];
+
+export const IntestinePanel = observer(function IntestinePanel() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const isCompact = useIsCompactHeight();
+  const score = editor.getScore('intestine');
+  const isAffected = score?.ileitisGrade > 0;
+  const title = t('domain.finding.ileitis');
+  const selectGrade = useCallback(
+    (ileitisGrade) => editor.changeScore('intestine', { ileitisGrade }),
+    [editor],
+  );
+
+  const renderGrade = (grade) => (
+    <ScoreButton
+      key={grade}
+      scale="ileitis"
+      value={grade}
+      groupName={title}
+      label={String(grade)}
+      caption={t(`scoring.ileitisGrade.${grade}`)}
+      thumbnailHeight={isCompact ? 52 : 112}
+      isSelected={score?.ileitisGrade === grade}
+      disabled={editor.isLocked}
+      onSelect={selectGrade}
+    />
+  );
+
+  return (
+    <OrganPanel organ="intestine">
+      <ScaleGroup title={title} note={useScaleNote(t('scoring.ileitisNote'))}>
+        {GRADE_ROWS.map((grades) => (
+          <ScaleRow key={grades[0]}>{grades.map(renderGrade)}</ScaleRow>
+        ))}
+      </ScaleGroup>
+      <SelectField
+        label={t('scoring.segment')}
+        options={(isAffected ? AFFECTED_SEGMENTS : ['none']).map((value) => ({
+          value,
+          label: t(`domain.segment.${value}`),
+        }))}
+        value={score?.segment ?? 'none'}
+        disabled={editor.isLocked || !isAffected}
+        onChange={(segment) => editor.changeScore('intestine', { segment })}
+      />
+    </OrganPanel>
+  );
+});

@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react-lite';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { LungDiagram } from '../../../components/LungDiagram';
+import { findNearestLobe } from '../../../domain/findNearestLobe';
+import { LOBE_CODES, LUNG_METHODS } from '../../../domain/lungMethods';
+import lungOutline from '../../../domain/lungOutline.json';
+import { useScoring } from '../ScoringContext';
+import { UNSCORED_MARK } from '../useLungTotalText';
+
+// Without a floor, 1% of a lobe would have the colour of a normal one.
+const MINIMUM_LESION_SEVERITY = 0.15;
+
+function describeLobe(value, { maximumLobeValue }) {
+  if (value === undefined) {
+    return { severity: null, label: UNSCORED_MARK };
+  }
+  const severity = value === 0 ? 0 : Math.max(value / maximumLobeValue, MINIMUM_LESION_SEVERITY);
+  return { severity, label: String(value) };
+}
+
+/** The screen reader's element for a lobe: a circle inside it. Other taps go to the nearest lobe. */
+const LobeTarget = memo(function LobeTarget({ lobeCode, value, scale, isSelected, onSelect }) {
+  const { t } = useTranslation();
+  const { labelX, labelY, labelRadius } = lungOutline.lobes[lobeCode];
+  const size = 2 * labelRadius * scale;
+  return (
+    <Pressable
+      role="radio"
+      testID="lobeTarget"
+      aria-label={t(`domain.lobe.${lobeCode}`)}
+      aria-checked={isSelected}
+      aria-valuetext={value === undefined ? t('domain.notScored') : String(value)}
+      onPress={() => onSelect(lobeCode)}
+      style={[
+        styles.target,
+        {
+          left: labelX * scale - size / 2,
+          top: labelY * scale - size / 2,
+          width: size,
+          height: size,
+        },
+      ]}
+    />
+  );
+});
+
+export const LobeSelector = observer(function LobeSelector({ height }) {
+  const { editor } = useScoring();
+  const { selectedLobeCode, lungMethod } = editor;
+  const lobeValues = editor.getScore('lung')?.lobes;
+  const scale = height / lungOutline.height;
+  const lobes = Object.fromEntries(
+    LOBE_CODES.map((lobeCode) => [
+      lobeCode,
+      describeLobe(lobeValues?.[lobeCode], LUNG_METHODS[lungMethod]),
+    ]),
+  );
+
+  function selectNearestLobe({ nativeEvent }) {
+    editor.selectLobe(
+      findNearestLobe(nativeEvent.locationX / scale, nativeEvent.locationY / scale),
+    );
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={selectNearestLobe}
+    >
+      <View aria-hidden style={styles.diagram}>
+        <LungDiagram
+          lobes={lobes}
+          height={height}
+          selectedLobeCode={selectedLobeCode}
+          labelSize={Math.max(26, 15 / scale)}
+        />
+      </View>
+      {LOBE_CODES.map((lobeCode) => (
+        <LobeTarget
+          key={lobeCode}
+          lobeCode={lobeCode}
+          value={lobeValues?.[lobeCode]}
+          scale={scale}
+          isSelected={lobeCode === selectedLobeCode}
+          onSelect={editor.selectLobe}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  diagram: { pointerEvents: 'none' },
+  target: { position: 'absolute', borderRadius: 999 },
+});

@@ -1,0 +1,31 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../styles';
+import { useScoring } from '../ScoringContext';
+import { useLungTotalText } from '../useLungTotalText';
+
+export const LungTotal = observer(function LungTotal() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const total = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const noteProps = { variant: 'secondary', color: 'textSecondary', maxFontSizeMultiplier: 1 };
+  return (
+    <View accessible role="status" aria-label={total.label} style={styles.total}>
+      <Text {...noteProps}>{t('scoring.total')}</Text>
+      <View style={styles.valueRow}>
+        <Text variant="figure" maxFontSizeMultiplier={1}>
+          {total.value}
+        </Text>
+        <Text {...noteProps}>{total.maximum}</Text>
+      </View>
+      <Text {...noteProps}>{total.estimate}</Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  total: { pointerEvents: 'none' },
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginVertical: -3 },
+});

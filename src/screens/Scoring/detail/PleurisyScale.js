@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLEURISY_GRADES } from '../../../domain/organs';
+import { useScoring } from '../ScoringContext';
+import { ScaleGroup, ScaleRow } from './ScaleGroup';
+import { ScoreButton } from './ScoreButton';
+import { useIsCompactHeight } from './useIsCompactHeight';
+
+export const PleurisyScale = observer(function PleurisyScale() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const isCompact = useIsCompactHeight();
+  const pleurisy = editor.getScore('lung')?.pleurisy;
+  const title = t('domain.finding.pleurisy');
+  const selectGrade = useCallback(
+    (grade) => editor.changeScore('lung', { pleurisy: grade }),
+    [editor],
+  );
+  return (
+    <ScaleGroup
+      title={title}
+      note={pleurisy === undefined ? undefined : t(`scoring.pleurisyGrade.${pleurisy}`)}
+    >
+      <ScaleRow>
+        {PLEURISY_GRADES.map((grade) => (
+          <ScoreButton
+            key={grade}
+            scale="pleurisy"
+            value={grade}
+            groupName={title}
+            label={String(grade)}
+            thumbnailHeight={isCompact ? 24 : 40}
+            isSelected={pleurisy === grade}
+            disabled={editor.isLocked}
+            onSelect={selectGrade}
+          />
+        ))}
+      </ScaleRow>
+    </ScaleGroup>
+  );
+});

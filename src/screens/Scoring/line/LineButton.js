@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStylesHook, getSeverityColors, radius, sizes } from '../../../styles';
+import { useScoring } from '../ScoringContext';
+
+const LONGEST_FIGURE_LENGTH = 3;
+const LONG_WORD_LENGTH = 9;
+
+/** The target fills its cell; the gap between buttons is drawn inside it. */
+export const LineButton = memo(function LineButton({ button, isActive, disabled }) {
+  const styles = useStyles();
+  const { editor } = useScoring();
+  const { label, accessibleName, severity } = button;
+  const activeColors = isActive ? getSeverityColors(severity) : undefined;
+  const isLongWord = label.length >= LONG_WORD_LENGTH;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={accessibleName}
+      aria-checked={isActive}
+      disabled={disabled}
+      onPress={() => button.toggle(editor, isActive)}
+      style={[styles.cell, isLongWord && styles.wideCell]}
+    >
+      <View
+        style={[
+          styles.face,
+          isActive && [styles.activeFace, { backgroundColor: activeColors.fill }],
+          disabled && !isActive && styles.disabledFace,
+        ]}
+      >
+        <Text
+          variant={label.length > LONGEST_FIGURE_LENGTH ? 'badge' : 'figureSmall'}
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={[isLongWord && styles.longWord, isActive && { color: activeColors.text }]}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  cell: { flex: 1, minWidth: sizes.touchTarget, padding: 2 },
+  wideCell: { flex: 1.4 },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  activeFace: { borderColor: colors.text, borderWidth: 2 },
+  disabledFace: { opacity: 0.45 },
+  longWord: { fontSize: 11, letterSpacing: -0.2 },
+}));

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../styles';
+import { useScoring } from '../ScoringContext';
+import { useLungTotalText } from '../useLungTotalText';
+
+export const LINE_TOTAL_HEIGHT = 28;
+
+export const LineTotal = observer(function LineTotal() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const total = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const noteProps = { variant: 'secondary', color: 'textSecondary', maxFontSizeMultiplier: 1 };
+  return (
+    <View accessible role="status" aria-label={total.label} style={styles.total}>
+      <Text {...noteProps} style={styles.totalLabel}>
+        {t('scoring.total')}
+      </Text>
+      <Text variant="figureSmall" maxFontSizeMultiplier={1}>
+        {total.value}
+      </Text>
+      <Text {...noteProps}>{total.maximum}</Text>
+      <Text {...noteProps} style={styles.estimate}>
+        {total.estimate}
+      </Text>
+    </View>
+  );
+});
+
+/** The lung page's tab carries the running total, for which a short screen has no other room. */
+export const LinePageTabs = observer(function LinePageTabs() {
+  const { t } = useTranslation();
+  const { editor } = useScoring();
+  const { value, maximum = '' } = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const otherOrgan = editor.session.organs.find((organ) => organ !== 'lung');
+  return (
+    <SegmentedControl
+      isEvenlyDivided
+      options={[
+        { value: 'lung', label: `${t('domain.organ.lung')} · ${value} ${maximum}`.trim() },
+        { value: otherOrgan, label: t('scoring.otherOrgans') },
+      ]}
+      value={editor.activeOrgan === 'lung' ? 'lung' : otherOrgan}
+      onChange={editor.selectOrgan}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  total: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.xs,
+    height: LINE_TOTAL_HEIGHT,
+    paddingTop: spacing.xs,
+  },
+  totalLabel: { width: 72 },
+  estimate: { marginLeft: 'auto', marginRight: 2 },
+});
