@@ -476,7 +476,7 @@ paths:
         '200':
           description: The image. The content of a remoteKey never changes, so it may be cached forever.
           content:
-            image/*: {}
+            image/webp: {}
         4XX: { $ref: '#/components/responses/ClientError' }
         5XX: { $ref: '#/components/responses/ServerError' }
 

@@ -403,15 +403,20 @@ images:
     trueValues: { lobeCode: cranialLeft, percent: 71 }
     label: *cranialLeft
     caption: *lobeTwoThirds
-  - file: lung-cranial-left-90.webp
+  - file: lung-cranial-left-84.webp
     condition: lobe
-    trueValues: { lobeCode: cranialLeft, percent: 90 }
-    isThumbnail: true
+    trueValues: { lobeCode: cranialLeft, percent: 84 }
     label: *cranialLeft
     caption: &lobeMost
       en: Nearly the whole lobe is firm and airless. Only a small pink area is left, farthest from where the lesion began.
       es: Casi todo el lóbulo está firme y sin aire. Solo queda una pequeña zona rosada, la más alejada del inicio de la lesión.
       de: Fast der ganze Lappen ist derb und luftleer. Nur fern vom Ausgangspunkt des Herdes bleibt ein kleiner rosa Bezirk.
+  - file: lung-cranial-left-90.webp
+    condition: lobe
+    trueValues: { lobeCode: cranialLeft, percent: 90 }
+    isThumbnail: true
+    label: *cranialLeft
+    caption: *lobeMost
   - file: lung-cranial-left-100.webp
     condition: lobe
     trueValues: { lobeCode: cranialLeft, percent: 100 }
@@ -470,15 +475,15 @@ images:
     isThumbnail: true
     label: *cranialRight
     caption: *lobeTwoThirds
-  - file: lung-cranial-right-87.webp
-    condition: lobe
-    trueValues: { lobeCode: cranialRight, percent: 87 }
-    label: *cranialRight
-    caption: *lobeMost
   - file: lung-cranial-right-90.webp
     condition: lobe
     trueValues: { lobeCode: cranialRight, percent: 90 }
     isThumbnail: true
+    label: *cranialRight
+    caption: *lobeMost
+  - file: lung-cranial-right-94.webp
+    condition: lobe
+    trueValues: { lobeCode: cranialRight, percent: 94 }
     label: *cranialRight
     caption: *lobeMost
   - file: lung-cranial-right-100.webp
@@ -720,15 +725,15 @@ images:
     isThumbnail: true
     label: *caudalRight
     caption: *lobeTwoThirds
-  - file: lung-caudal-right-84.webp
-    condition: lobe
-    trueValues: { lobeCode: caudalRight, percent: 84 }
-    label: *caudalRight
-    caption: *lobeMost
   - file: lung-caudal-right-90.webp
     condition: lobe
     trueValues: { lobeCode: caudalRight, percent: 90 }
     isThumbnail: true
+    label: *caudalRight
+    caption: *lobeMost
+  - file: lung-caudal-right-96.webp
+    condition: lobe
+    trueValues: { lobeCode: caudalRight, percent: 96 }
     label: *caudalRight
     caption: *lobeMost
   - file: lung-caudal-right-100.webp

@@ -12,6 +12,7 @@ import { createFarmRouter } from './routes/farmRoutes.js';
 import { createHealthRouter } from './routes/healthRoutes.js';
 import { createInviteRouter } from './routes/inviteRoutes.js';
 import { createPhotoRouter } from './routes/photoRoutes.js';
+import { createReferenceImageRouter } from './routes/referenceImageRoutes.js';
 import { createSyncRouter } from './routes/syncRoutes.js';
 
 function disableCaching(request, response, next) {
@@ -34,6 +35,7 @@ export function createApp(dependencies) {
   app.use(createInviteRouter(dependencies));
   app.use(createSyncRouter(dependencies));
   app.use(createPhotoRouter(dependencies));
+  app.use(createReferenceImageRouter(dependencies));
 
   app.use(rejectUnknownPath, handleError);
   return app;

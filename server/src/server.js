@@ -4,6 +4,7 @@ import { loadConfig } from './config.js';
 import { closeDependencies, createDependencies } from './dependencies.js';
 import { createLogger } from './logger.js';
 import { getServerState } from './repositories/serverStateRepository.js';
+import { prepareCatalogue } from './services/catalogueImportService.js';
 import { deleteExpiredData } from './services/maintenanceService.js';
 
 const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
@@ -52,6 +53,7 @@ async function runServer() {
   const dependencies = createDependencies(config, logger);
   await checkDatabase(dependencies.pool);
   await dependencies.storage.prepareDirectory();
+  await prepareCatalogue(dependencies);
 
   const server = createApp(dependencies).listen(config.port);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
