@@ -13,3 +13,8 @@ export const DEMO_USERS = {
     organisation: 'Demo Veterinary School',
   },
 };
+
+/** A prefix that makes an address unique on a server that tests or scenarios share. */
+export function createEmailPrefix() {
+  return `${crypto.randomUUID().slice(0, 6)}.`;
+}

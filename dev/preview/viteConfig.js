@@ -34,7 +34,9 @@ export function createViteConfig({ isProduction }) {
     define: { __DEV__: String(!isProduction), global: 'globalThis' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
-      include: ['sql.js'],
+      // A dependency that is discovered after the start breaks open pages, so scan for all at start.
+      force: true,
+      include: ['sql.js', 'react/jsx-dev-runtime'],
       rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes },
     },
     worker: { format: 'es' },

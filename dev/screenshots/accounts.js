@@ -1,9 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { registerDemoUser } from '../demo/demoClient';
-import { DEMO_USERS } from '../demo/demoUsers';
+import { createEmailPrefix, DEMO_USERS } from '../demo/demoUsers';
 import { loadDemoData } from '../demo/loadDemoData';
-
-const createEmailPrefix = () => `${randomBytes(3).toString('hex')}.`;
 
 /** Creates the users that a scenario's `account` option asks for, and returns them by role. */
 export async function createScenarioUsers(account, { apiUrl, mailbox }) {

@@ -3,11 +3,10 @@ import { test as baseTest, expect } from '@playwright/test';
 import { collectConsoleProblems } from '../../../dev/automation/consoleProblems';
 import { Device } from '../../../dev/automation/Device';
 import { registerDemoUser } from '../../../dev/demo/demoClient';
+import { createEmailPrefix } from '../../../dev/demo/demoUsers';
 import { loadDemoData } from '../../../dev/demo/loadDemoData';
 import { startBuiltPreview } from '../../../dev/preview/previewServer';
 import { startRealServer } from '../../support/startRealServer';
-
-const createEmailPrefix = () => `${randomUUID().slice(0, 8)}.`;
 
 // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
 /* eslint no-empty-pattern: ["error", { "allowObjectPatternsAsParameters": true }] */
