@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog({ onDiscard, onCancel }) {
+export function DiscardDialog({ onDiscard, onCancel, ...texts }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
@@ -10,6 +10,7 @@ export function DiscardDialog({ onDiscard, onCancel }) {
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
+      {...texts}
       onConfirm={onDiscard}
       onCancel={onCancel}
     />

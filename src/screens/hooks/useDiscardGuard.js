@@ -4,9 +4,9 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 
 /**
  * Asks before the user leaves a screen while `hasChanges`. Render `discardDialog`, and call
- * `disableGuard()` after a save, before navigating away.
+ * `disableGuard()` after a save, before navigating away. `texts` replaces the dialog's own.
  */
-export function useDiscardGuard(hasChanges) {
+export function useDiscardGuard(hasChanges, texts) {
   const navigation = useNavigation();
   const isEnabledRef = useRef(true);
   const [blockedAction, setBlockedAction] = useState(null);
@@ -29,7 +29,11 @@ export function useDiscardGuard(hasChanges) {
       isEnabledRef.current = false;
     },
     discardDialog: blockedAction && (
-      <DiscardDialog onDiscard={discardChanges} onCancel={() => setBlockedAction(null)} />
+      <DiscardDialog
+        {...texts}
+        onDiscard={discardChanges}
+        onCancel={() => setBlockedAction(null)}
+      />
     ),
   };
 }
