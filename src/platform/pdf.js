@@ -3,7 +3,7 @@ import { files } from './files';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 // Only iOS reads this option. Android takes the margins from the document's @page rule.
-const PAGE_MARGIN_POINTS = 36;
+const PAGE_MARGIN_POINTS = 40;
 
 let previousConversion = Promise.resolve();
 

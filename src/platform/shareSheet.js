@@ -32,11 +32,15 @@ async function saveToDownloads({ path, mimeType }) {
 
 /** `path` must be inside the cache directory. Both methods resolve to false when the user cancels. */
 export const shareSheet = {
+  get savesToDownloads() {
+    return Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL;
+  },
+
   shareFile: ({ path, mimeType, title }) => openSheet({ path, mimeType, title, subject: title }),
 
   /** Opens the Files picker on iOS, writes to Downloads on Android, and shares on Android 8 and 9. */
   saveFile({ path, mimeType }) {
-    if (Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL) {
+    if (shareSheet.savesToDownloads) {
       return saveToDownloads({ path, mimeType });
     }
     return openSheet({ path, mimeType, saveToFiles: true });
