@@ -7,7 +7,7 @@ export const openApiDocument = YAML.parse(
   readFileSync(new URL('../openapi.yaml', import.meta.url), 'utf8'),
 );
 
-const ajv = addFormats(new Ajv({ strict: false }));
+const ajv = addFormats(new Ajv({ strict: false, strictNumbers: true }));
 ajv.addSchema({ components: openApiDocument.components }, 'openapi');
 
 /** Returns Ajv's validation function for `components.schemas[schemaName]`. */

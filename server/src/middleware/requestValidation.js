@@ -15,6 +15,14 @@ function convertValidationError(error, request, response, next) {
   next(code ? new ApiError(code) : new ApiError('validation_failed', { message: error.message }));
 }
 
+// The validator converts the query value "Infinity" to a number that passes every range check.
+function rejectInfiniteNumbers(request, response, next) {
+  const [name] =
+    Object.entries(request.query).find(([, value]) => Math.abs(value) === Infinity) ?? [];
+  if (!name) return next();
+  throw new ApiError('validation_failed', { message: `request/query/${name} must be finite` });
+}
+
 /** Enforces openapi.yaml, including which operations need a bearer token. */
 export function validateRequest() {
   const validator = OpenApiValidator.middleware({
@@ -22,5 +30,5 @@ export function validateRequest() {
     fileUploader: false,
     validateSecurity: { handlers: { bearerAuth: (request) => Boolean(request.userId) } },
   });
-  return [...validator, convertValidationError];
+  return [...validator, convertValidationError, rejectInfiniteNumbers];
 }

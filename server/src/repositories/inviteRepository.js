@@ -49,6 +49,12 @@ export async function deleteInviteToUser(client, farmId, userId) {
   );
 }
 
+export async function deleteAllInvitesToUser(client, userId) {
+  await client.query('DELETE FROM invites WHERE email = (SELECT email FROM users WHERE id = $1)', [
+    userId,
+  ]);
+}
+
 export async function deleteInvitesOfFarm(client, farmId) {
   await client.query('DELETE FROM invites WHERE farm_id = $1', [farmId]);
 }

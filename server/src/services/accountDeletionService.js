@@ -5,6 +5,7 @@ import {
   listFarmsOfUser,
   lockFarmsOfUser,
 } from '../repositories/farmRepository.js';
+import { deleteAllInvitesToUser } from '../repositories/inviteRepository.js';
 import { listMembersByFarm } from '../repositories/memberRepository.js';
 import {
   clearSessionAuthor,
@@ -69,6 +70,7 @@ export async function deleteAccount(dependencies, userId, { password, anonymizeS
     for (const farm of farms.filter(({ ownerId }) => ownerId === userId)) {
       await eraseFarm(client, farm.id);
     }
+    await deleteAllInvitesToUser(client, userId);
     await deleteUser(client, userId);
   });
   await removeObsoleteFiles(dependencies);
