@@ -1,4 +1,4 @@
-import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, makeObservable, observable, observableRef } from 'mobx';
 import { getToday } from '../domain/calendarDate';
 import { getSessionTitle } from '../domain/sessions';
 import { renderReport } from '../reports/document/renderReport';
@@ -14,17 +14,19 @@ export class ReportStore {
   /** Null until the user chooses; the session's first photos are then selected. */
   chosenPhotoIds = null;
 
-  /** The selected photos that the last attempt could not read or download. */
-  missingPhotos = [];
+  /** The number of selected photos that the last attempt could not read or download. */
+  missingPhotoCount = 0;
 
   #workspace;
+  #isCancelled = false;
 
   constructor(workspace) {
     this.#workspace = workspace;
     makeObservable(this, {
       chosenPhotoIds: observableRef,
-      missingPhotos: observableRef,
+      missingPhotoCount: observable,
       selectPhotos: action,
+      setMissingPhotoCount: action,
     });
   }
 
@@ -40,30 +42,41 @@ export class ReportStore {
 
   selectPhotos(photos) {
     this.chosenPhotoIds = photos.map(({ id }) => id);
-    this.missingPhotos = [];
+    this.missingPhotoCount = 0;
+  }
+
+  setMissingPhotoCount(count) {
+    this.missingPhotoCount = count;
   }
 
   /**
    * Creates the PDF of `report` and hands it to `destination`: 'share' or 'save'. If a selected photo
-   * is unavailable it stops and sets `missingPhotos`, unless `isMissingPhotoAllowed`.
+   * is unavailable it stops and sets `missingPhotoCount`, unless `isMissingPhotoAllowed`.
    * Resolves to whether the file was shared or saved.
    */
   async deliverPdf({ report, destination, isMissingPhotoAllowed }) {
+    this.#isCancelled = false;
+    this.setMissingPhotoCount(0);
     const photoFiles = await this.#readPhotos(this.filterSelected(report.photos));
-    const missingFiles = photoFiles.filter(({ base64 }) => base64 === null);
-    const isBlocked = missingFiles.length > 0 && !isMissingPhotoAllowed;
-    runInAction(() => {
-      this.missingPhotos = isBlocked ? missingFiles.map(({ photo }) => photo) : [];
-    });
-    if (isBlocked) {
+    const missingCount = photoFiles.filter(({ base64 }) => base64 === null).length;
+    if (missingCount > 0 && !isMissingPhotoAllowed) {
+      this.setMissingPhotoCount(missingCount);
       return false;
     }
 
     const { shareSheet } = this.#workspace.platform;
     const file = { path: await this.#createPdf(report, photoFiles), mimeType: MIME_TYPE };
+    if (this.#isCancelled) {
+      return false;
+    }
     return destination === 'save'
       ? shareSheet.saveFile(file)
       : shareSheet.shareFile({ ...file, title: getSessionTitle(report.session) });
+  }
+
+  /** Keeps a PDF that is still being created from opening the share sheet over another screen. */
+  cancelDelivery() {
+    this.#isCancelled = true;
   }
 
   #readPhotos(photos) {

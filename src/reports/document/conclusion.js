@@ -2,7 +2,7 @@ import { renderLobeMap } from './charts';
 import { renderHeading } from './elements';
 import { html } from './html';
 
-const SINGLE_LOBE_MAP_WIDTH = 250;
+const SINGLE_LOBE_MAP_WIDTH = 225;
 const PAIRED_LOBE_MAP_WIDTH = 170;
 
 function renderLobeMaps(sections, text) {

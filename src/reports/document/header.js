@@ -1,34 +1,20 @@
-import { joinDetails } from './elements';
 import { html } from './html';
 
-function renderLetterhead({ assessor }, { t }) {
-  const { name, organisation, email } = assessor;
+function renderLetterhead({ assessor }, { t, describeAssessor }) {
   return html`<header class="row letterhead">
     <div>
-      <p class="name">${organisation || name}</p>
-      <p class="muted">${joinDetails([name && t('report.assessedBy', { name }), email])}</p>
+      <p class="name">${assessor.organisation || assessor.name}</p>
+      <p class="muted">${describeAssessor(assessor)}</p>
     </div>
     <p class="kind label">${t('report.documentTitle')}</p>
   </header>`;
 }
 
-function renderFact({ label, value, isFlexible }) {
-  return html`<div class="${isFlexible && 'flexible'}">
+function renderFact({ label, value, isLong }) {
+  return html`<div class="${isLong && 'flexible'}">
     <dt class="label">${label}</dt>
     <dd>${value}</dd>
   </div>`;
-}
-
-function renderFacts({ session, lungMethods }, { t, formatDate, formatNumber }) {
-  const methodNames = lungMethods.map((method) => t(`domain.lungMethod.${method}`));
-  const facts = [
-    { label: t('domain.batchId'), value: session.batchId, isFlexible: true },
-    { label: t('domain.date'), value: formatDate(session.date) },
-    { label: t('domain.contextLabel'), value: t(`domain.context.${session.context}`) },
-    { label: t('report.pigs'), value: formatNumber(session.pigCount) },
-    { label: t('domain.lungMethodLabel'), value: methodNames.join('; '), isFlexible: true },
-  ];
-  return html`<dl class="row facts">${facts.filter(({ value }) => value).map(renderFact)}</dl>`;
 }
 
 export function renderHeader(report, text) {
@@ -40,7 +26,8 @@ export function renderHeader(report, text) {
   return html`${renderLetterhead(report, text)}
     <section>
       <h1>${session.farmName}</h1>
-      <p class="muted">${farm?.location}</p>
-      ${renderFacts(report, text)} ${session.status === 'draft' && draftNotice}
+      <p class="muted">${farm.location}</p>
+      <dl class="row facts">${text.listFacts(report).map(renderFact)}</dl>
+      ${session.status === 'draft' && draftNotice}
     </section>`;
 }

@@ -16,12 +16,12 @@ function listGroups({ sections, lungMethods }, text) {
 }
 
 export function renderKeyFigures(report, text) {
-  const { sections, previousSession } = report;
+  const { sections, lungMethods, previousSession } = report;
   const { t } = text;
   const table = {
     groups: listGroups(report, text),
     hasPreviousBatch: previousSession !== null,
-    className: 'key',
+    className: lungMethods.length > 1 ? 'key compact' : 'key',
   };
   const hasSmallSample = sections.some(({ keyFigures }) =>
     keyFigures.some(({ scoredCount }) => isSmallSample(scoredCount)),

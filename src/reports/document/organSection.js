@@ -8,7 +8,7 @@ import { COLUMN_GAP, CONTENT_WIDTH } from './stylesheet';
 
 const CHART_HEIGHT = 100;
 const LUNG_CHART_HEIGHT = 165;
-const TREND_WIDTH = 330;
+const TREND_WIDTH = 280;
 
 function renderFigure({ title, width }, content) {
   return html`<figure style="width: ${width}px">

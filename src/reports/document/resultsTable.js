@@ -9,16 +9,16 @@ const CHANGE_ARROWS = { higher: '▲ ', lower: '▼ ', unclear: '' };
 const isPrevalence = (result) => result.unit === 'proportion';
 
 function renderHeadRow({ axisLimit, hasPreviousBatch }, { t, formatNumber, formatPercent }) {
-  const previousCells = html`<th width="68">${t('report.column.previous')}</th>
-    <th width="124" class="start">${t('report.column.change')}</th>`;
+  const previousCells = html`<th width="58">${t('report.column.previous')}</th>
+    <th width="134" class="start">${t('report.column.change')}</th>`;
   return html`<tr>
     <th></th>
-    <th width="76">${t('report.column.current')}</th>
-    <th width="68">${t('report.column.pigs')}</th>
+    <th width="70">${t('report.column.current')}</th>
+    <th width="72">${t('report.column.pigs')}</th>
     <th width="${INTERVAL_BAR_WIDTH + CELL_INDENT}" class="start">
       <div class="row"><span>${formatNumber(0)}</span><span>${formatPercent(axisLimit)}</span></div>
     </th>
-    <th width="84">${t('report.column.interval')}</th>
+    <th width="80">${t('report.column.interval')}</th>
     ${hasPreviousBatch && previousCells}
   </tr>`;
 }
@@ -39,7 +39,9 @@ function renderResultRow(result, { axisLimit, hasPreviousBatch }, text) {
   const hasValue = result.value !== null;
   const hasBar = hasValue && isPrevalence(result);
   return html`<tr>
-    <th>${text.getMetricName(result.metricId)} <span class="muted small">${result.scale}</span></th>
+    <th>
+      ${text.getMetricName(result.metricId)} <span class="scale muted small">${result.scale}</span>
+    </th>
     <td class="value ${!hasValue && 'unscored'}">${text.formatValue(result)}</td>
     <td class="muted">${hasValue && text.formatCounts(result)}</td>
     <td class="start">

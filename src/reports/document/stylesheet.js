@@ -36,7 +36,7 @@ const RULES = html`<style>
     font: 12px/1.4 -apple-system, Roboto, sans-serif; font-variant-numeric: tabular-nums; }
   h1 { font-size: 27px; line-height: 1.15; letter-spacing: -0.4px; }
   h2 { font-size: 16px; color: ${colors.primary}; }
-  h3 { font-size: 11px; }
+  h3 { font-size: 10.5px; }
   svg { display: block; overflow: visible; }
   section { padding-top: 18px; }
   .unbroken { page-break-inside: avoid; break-inside: avoid; }
@@ -44,6 +44,7 @@ const RULES = html`<style>
   .row > * { min-width: 0; }
   .muted { color: ${colors.textSecondary}; font-weight: 400; }
   .small { font-size: 10px; }
+  .scale { display: inline-block; }
 
   .letterhead { align-items: flex-end; padding-bottom: 10px; border-bottom: 3px solid ${colors.primary}; }
   .letterhead .name { font-size: 19px; line-height: 1.2; font-weight: 700; color: ${colors.primary}; }
@@ -63,15 +64,18 @@ const RULES = html`<style>
 
   table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 11px; }
   th, td { padding: 2.5px 0 2.5px 10px; border-bottom: 1px solid ${colors.divider}; text-align: right; font-weight: 400; }
+  td { white-space: nowrap; }
   th:first-child { padding-left: 0; text-align: left; }
   thead th { padding-top: 9px; vertical-align: bottom; font-size: 9.5px; color: ${colors.textSecondary}; }
   .start { padding-left: 18px; text-align: left; }
   .value { font-weight: 700; }
   .key tbody th { font-size: 12.5px; font-weight: 600; }
-  .key tbody tr { height: 37px; }
+  .key tbody tr { height: 35px; }
+  .key.compact tbody tr { height: 0; }
+  .key.compact .value { font-size: 14px; }
   .key .value { font-size: 19px; line-height: 1.1; }
-  .key .value.unscored { font-size: 11px; font-weight: 400; }
-  .key tbody .group { height: 0; }
+  .key td.value.unscored { font-size: 11px; }
+  .value.unscored { font-weight: 400; white-space: normal; }
   .key .group th { padding-top: 8px; font-size: 9px; }
 
   .lobe-maps { float: right; text-align: center; }

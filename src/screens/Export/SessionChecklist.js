@@ -1,0 +1,102 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { EmptyState } from '../../components/EmptyState';
+import { screenContentStyle } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { getSessionTitle } from '../../domain/sessions';
+import { useFormatters } from '../../i18n/formatters';
+import { createStylesHook, radius, spacing } from '../../styles';
+import { ExportFilters } from './ExportFilters';
+import { FormatPicker } from './FormatPicker';
+
+const SessionCheckbox = observer(function SessionCheckboxView({ store, session, isLast }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+  const isChecked = store.selectedIds.has(session.id);
+  const details = [
+    formatDate(session.date),
+    t(`domain.context.${session.context}`),
+    t('domain.pigCount', { count: session.pigCount }),
+    session.status === 'draft' && t('domain.status.draft'),
+  ];
+  return (
+    <ChoiceRow
+      title={getSessionTitle(session)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      isChecked={isChecked}
+      onPress={() => store.setSelected([session], !isChecked)}
+      style={[styles.row, isLast && styles.lastRow]}
+    />
+  );
+});
+
+export function SessionChecklist({ store, sessions, matchingSessions, selectedCount }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const count = matchingSessions.length;
+  const isAllSelected = selectedCount === count;
+
+  const header = (
+    <View style={styles.header}>
+      <SectionHeading title={t('export.formatLabel')} />
+      <FormatPicker store={store} />
+      <SectionHeading title={t('export.sessions')} style={styles.sessionsHeading} />
+      <ExportFilters store={store} sessions={sessions} />
+      {count > 0 && (
+        <ChoiceRow
+          title={t('export.selectAll')}
+          note={t('export.selectedOfTotal', { selectedCount, totalCount: count })}
+          isChecked={isAllSelected}
+          onPress={() => store.setSelected(matchingSessions, !isAllSelected)}
+          style={[styles.row, styles.firstRow]}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={matchingSessions}
+      renderItem={({ item, index }) => (
+        <SessionCheckbox store={store} session={item} isLast={index === count - 1} />
+      )}
+      windowSize={7}
+      contentContainerStyle={screenContentStyle}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="filter-variant"
+          title={t('export.noMatchTitle')}
+          action={{
+            label: t('export.clearFilters'),
+            variant: 'secondary',
+            onPress: () => store.clearFilters(),
+          }}
+        />
+      }
+    />
+  );
+}
+
+// The rows of the virtualised list are drawn as the parts of one card.
+const useStyles = createStylesHook((colors) => ({
+  header: { gap: spacing.sm },
+  sessionsHeading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Logo } from '../../components/Logo';
+import { Text } from '../../components/Text';
+import { useReportText } from '../../i18n/reportText';
+import { createStylesHook, radius, spacing } from '../../styles';
+
+/** The letterhead and session facts, as the PDF's first page has them. */
+export function ReportCover({ report }) {
+  const styles = useStyles();
+  const { describeAssessor, listFacts } = useReportText();
+  const { assessor, session } = report;
+  return (
+    <View style={styles.cover}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          {Boolean(assessor.organisation) && (
+            <Text variant="label" color="onFeatureSecondary">
+              {assessor.organisation}
+            </Text>
+          )}
+          <Text role="heading" variant="heading" color="onFeature">
+            {session.farmName}
+          </Text>
+        </View>
+        <Logo height={52} />
+      </View>
+      <View style={styles.facts}>
+        {listFacts(report).map(({ label, value }) => (
+          <View accessible key={label} style={styles.fact}>
+            <Text variant="secondary" color="onFeatureSecondary">
+              {label}
+            </Text>
+            <Text variant="label" color="onFeature">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {Boolean(assessor.name) && (
+        <Text variant="secondary" color="onFeatureSecondary">
+          {describeAssessor(assessor)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cover: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.feature,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+  fact: { maxWidth: '100%' },
+}));
