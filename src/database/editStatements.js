@@ -4,6 +4,8 @@ import { encodeFields } from './syncedTables';
 // Statements for the user's edits. `time` is the device's time in milliseconds. SQLite computes
 // the new updatedAt, so an edit needs no read and is newer than the version that it replaces.
 const SERVER_TIME = '? + (SELECT clockOffset FROM ServerState)';
+// A new row can replace a tombstone that only the server still has, as when a score is set again.
+const NEW_ROW_TIME = '(SELECT MAX(? + clockOffset, lastDeletionAt + 1) FROM ServerState)';
 
 /** A SET clause that marks a row as edited. Its one variable is the device's time. */
 export const MARK_EDITED = `updatedAt = MAX(${SERVER_TIME}, updatedAt + 1), isPending = 1, rejectionCode = NULL`;
@@ -11,7 +13,7 @@ export const MARK_EDITED = `updatedAt = MAX(${SERVER_TIME}, updatedAt + 1), isPe
 export function createInsertStatement(table, id, fieldValues, time) {
   return [
     `INSERT OR IGNORE INTO ${table.name} (${table.key}, ${table.columns}, updatedAt, isPending)
-     VALUES (?, ${createPlaceholders(table.columns.length)}, ${SERVER_TIME}, 1)`,
+     VALUES (?, ${createPlaceholders(table.columns.length)}, ${NEW_ROW_TIME}, 1)`,
     [id, ...encodeFields(table, fieldValues), time],
   ];
 }

@@ -139,8 +139,9 @@ const INITIAL_SCHEMA = [
    )`,
 
   // A single row. clockOffset is the server's time minus the device's time, in milliseconds.
-  'CREATE TABLE ServerState (epoch TEXT, clockOffset INTEGER NOT NULL)',
-  'INSERT INTO ServerState (epoch, clockOffset) VALUES (NULL, 0)',
+  // lastDeletionAt is the highest updatedAt of the server's tombstones that this phone has seen.
+  'CREATE TABLE ServerState (epoch TEXT, clockOffset INTEGER, lastDeletionAt INTEGER)',
+  'INSERT INTO ServerState (epoch, clockOffset, lastDeletionAt) VALUES (NULL, 0, 0)',
 ];
 
 /** The statements of each schema version, in order. `PRAGMA user_version` counts those applied. */

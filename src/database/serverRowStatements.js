@@ -30,23 +30,29 @@ function createOverwriteStatement(table, row, condition, conditionValues = []) {
   ];
 }
 
-// REPLACE loses nothing here: the only local columns of these tables are those of a pending row.
+// Pending rows survive the DELETE, and the INSERT then ignores their pulled versions. Nothing else
+// is lost: these tables have no other local column.
 function createReplaceStatements(table, rows) {
   const { name, key } = table;
   const columns = [key, ...table.columns, 'updatedAt', 'deleted'];
-  const placeholders = `(${createPlaceholders(columns.length)})`;
+  const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
   const chunkSize = Math.floor(MAXIMUM_VARIABLE_COUNT / columns.length);
-  return splitIntoChunks(rows, chunkSize).map((chunk) => {
+  return splitIntoChunks(rows, chunkSize).flatMap((chunk) => {
     const values = [];
     for (const row of chunk) {
       const updatedAt = Date.parse(row.updatedAt);
       values.push(row[key], ...encodeFields(table, row), updatedAt, row.deleted ? 1 : 0);
     }
-    const sql = `INSERT OR REPLACE INTO ${name} (${columns})
-      WITH pulled (${columns}) AS (VALUES ${Array(chunk.length).fill(placeholders)})
-      SELECT * FROM pulled
-      WHERE NOT EXISTS (SELECT 1 FROM ${name} WHERE ${key} = pulled.${key} AND +isPending = 1)`;
-    return [sql, values];
+    return [
+      [
+        `DELETE FROM ${name} WHERE ${key} IN (${createPlaceholders(chunk.length)}) AND isPending = 0`,
+        chunk.map((row) => row[key]),
+      ],
+      [
+        `INSERT OR IGNORE INTO ${name} (${columns}) VALUES ${Array(chunk.length).fill(rowPlaceholders)}`,
+        values,
+      ],
+    ];
   });
 }
 
@@ -66,6 +72,12 @@ function createRemoteKeyStatements(table, rows) {
     ]);
 }
 
+function createDeletionTimeStatements(rows) {
+  const times = rows.filter((row) => row.deleted).map((row) => Date.parse(row.updatedAt));
+  if (times.length === 0) return [];
+  return [['UPDATE ServerState SET lastDeletionAt = MAX(lastDeletionAt, ?)', [Math.max(...times)]]];
+}
+
 /** A pulled row never overwrites a pending row. */
 export function createPulledRowStatements(table, rows) {
   const fullRows = rows.filter((row) => hasFields(table, row));
@@ -74,6 +86,7 @@ export function createPulledRowStatements(table, rows) {
     ...createReplaceStatements(table, fullRows),
     ...tombstones.map((row) => createOverwriteStatement(table, row, 'isPending = 0')),
     ...createRemoteKeyStatements(table, rows),
+    ...createDeletionTimeStatements(rows),
   ];
 }
 
@@ -81,6 +94,8 @@ export function createPulledRowStatements(table, rows) {
 export function createPushResultStatements(table, sentRows, { accepted, superseded, rejected }) {
   const { name, key } = table;
   const sentTimes = new Map(sentRows.map((row) => [row[key], Date.parse(row.updatedAt)]));
+  const acceptedIds = new Set(accepted);
+  const acceptedRows = sentRows.filter((row) => acceptedIds.has(row[key]));
   const isUnchanged = 'updatedAt = ?';
   return [
     ...accepted.map((id) => [
@@ -95,6 +110,7 @@ export function createPushResultStatements(table, sentRows, { accepted, supersed
       [code, id, sentTimes.get(id) ?? null],
     ]),
     ...createRemoteKeyStatements(table, superseded),
+    ...createDeletionTimeStatements([...acceptedRows, ...superseded]),
   ];
 }
 

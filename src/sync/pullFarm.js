@@ -44,6 +44,8 @@ export async function pullFarm({ api, database, isScoring, signal }, farm) {
       throw new Error(`Epoch changed from ${farm.epoch} to ${page.epoch} during a pull`);
     }
     nextPage = page.hasMore ? requestPage(page.cursor) : null;
+    // The request must leave before the write occupies the thread.
+    if (nextPage) await yieldToEventLoop();
     const writePage = isScoring() ? writePageInChunks : writeWholePage;
     await writePage(database, page, createCursorStatement(farm.id, page.cursor));
   }

@@ -1,0 +1,82 @@
+import { createApiClient } from '../../src/api/createApiClient';
+import { createFarmRepository } from '../../src/database/farmRepository';
+import { openUserDatabase } from '../../src/database/openUserDatabase';
+import { createPhotoRepository } from '../../src/database/photoRepository';
+import { createPigRepository } from '../../src/database/pigRepository';
+import { createSessionRepository } from '../../src/database/sessionRepository';
+import { createSyncStatusRepository } from '../../src/database/syncStatusRepository';
+import { changeScore } from '../../src/domain/organs';
+import { setPigScore } from '../../src/domain/pigs';
+import { BatchSize } from '../../src/sync/BatchSize';
+import { runSync } from '../../src/sync/runSync';
+import { uploadPhotos } from '../../src/sync/uploadPhotos';
+import { createTestPlatform } from '../support/createTestPlatform';
+
+const OFFLINE_ACCOUNT = { token: null, user: { id: 'user-1', name: 'Test Vet' } };
+
+/**
+ * Opens one user's database on a phone, with the repositories and the sync phases but without the
+ * scheduler: nothing syncs until the test calls `sync()`. `clock.errorMs` shifts the phone's clock.
+ */
+export async function openDevice({
+  platform = createTestPlatform(),
+  account = OFFLINE_ACCOUNT,
+  clock = { errorMs: 0 },
+} = {}) {
+  const userId = account.user.id;
+  const dependencies = {
+    platform,
+    userId,
+    database: await openUserDatabase(platform, userId),
+    api: createApiClient({ platform, getToken: () => account.token }),
+    photoDirectory: `photos/${userId}`,
+    getUser: () => account.user,
+    getTime: () => Date.now() + clock.errorMs,
+  };
+  const context = {
+    ...dependencies,
+    batchSize: new BatchSize(),
+    isScoring: () => device.isScoring,
+  };
+  const statusRepository = createSyncStatusRepository(dependencies);
+  const device = {
+    ...dependencies,
+    account,
+    clock,
+    isScoring: false,
+    farmRepository: createFarmRepository(dependencies),
+    sessionRepository: createSessionRepository(dependencies),
+    pigRepository: createPigRepository(dependencies),
+    photoRepository: createPhotoRepository(dependencies),
+    ...statusRepository,
+    countPending: async () =>
+      Object.values(await statusRepository.countPendingRecords()).reduce((sum, n) => sum + n),
+    countRows: async (tableName) =>
+      (await device.database.queryRows(`SELECT COUNT(*) AS count FROM ${tableName}`))[0].count,
+    sync: () => runSync(context),
+    uploadPhotos: (onPhotoFailed = () => {}) => uploadPhotos(context, onPhotoFailed),
+    /** Kills the app, and returns the device of the next launch. */
+    restart: (options) =>
+      openDevice({ platform: platform.controls.restart(options), account, clock }),
+  };
+  return device;
+}
+
+export async function editPig({ pigRepository }, pigId, createAfter) {
+  const before = await pigRepository.getPig(pigId);
+  await pigRepository.savePigs({ changes: [{ before, after: createAfter(before) }] });
+}
+
+export function setNotes(device, pigId, notes) {
+  return editPig(device, pigId, (pig) => ({ ...pig, notes }));
+}
+
+/** Null `changes` clears the score. */
+export function setScore(device, pigId, organ, changes) {
+  const score = changes && changeScore({ organ, score: null, changes, lungMethod: 'LOBE7_0_4' });
+  return editPig(device, pigId, (pig) => setPigScore(pig, organ, score));
+}
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) await device.sync();
+}

@@ -1,0 +1,92 @@
+import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
+import { addPhoto, createPig } from '../support/factories';
+import { setNotes, setScore, syncInOrder } from './openDevice';
+import { openTeam } from './openTeam';
+
+// Tables with a row per farm or per phone, and the names of subqueries, which hold pending rows only.
+const SMALL_SOURCES = /^(Farm|ServerState|pending|work|SUBQUERY|\(subquery|\d+|CONSTANT)\b/;
+// These read in the order of an index and stop at their LIMIT.
+const ORDERED_SCANS = /^(Session USING INDEX Session_date|ScoringPosition$)/;
+
+function recordStatements(database) {
+  const spies = [jest.spyOn(database, 'queryRows'), jest.spyOn(database, 'executeBatch')];
+  return () => [...spies[0].mock.calls, ...spies[1].mock.calls.flatMap(([batch]) => batch)];
+}
+
+async function explainStatement(database, sql, parameters) {
+  const steps = await database.queryRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  return steps.map(({ detail }) => detail.replace(/^(SCAN|SEARCH) TABLE (\w+ AS )?/, '$1 '));
+}
+
+function isTableScan(step) {
+  const [, source] = step.match(/^SCAN (.*)/) ?? step.match(/^SEARCH (.* AUTOMATIC .*)/) ?? [];
+  return source !== undefined && !SMALL_SOURCES.test(source) && !ORDERED_SCANS.test(source);
+}
+
+async function readEverything(device, { farmId, sessionId, pigId }) {
+  const { farmRepository, sessionRepository, pigRepository, photoRepository } = device;
+  await Promise.all([
+    farmRepository.listFarms(),
+    farmRepository.getFarm(farmId),
+    farmRepository.listMembers(farmId),
+    sessionRepository.listSessions({ limit: 5 }),
+    sessionRepository.listSessions({ farmId, fromDate: '2026-01-01', search: 'oak' }),
+    sessionRepository.hasLungScores(sessionId),
+    sessionRepository.getDraftToContinue(),
+    pigRepository.getPig(pigId),
+    pigRepository.getPosition(sessionId),
+    pigRepository.listDuplicateNumbers(sessionId),
+    photoRepository.listSessionPhotos(sessionId),
+    device.countPending(),
+    device.listProblems(),
+  ]);
+}
+
+async function useEveryFeature({ server, owner, member, ...ids }) {
+  const { farmId, sessionId, pigId } = ids;
+  const colleaguePhoto = await addPhoto(owner, { id: pigId });
+  await owner.sync();
+  await owner.uploadPhotos();
+  await member.sync();
+  await setNotes(member, pigId, 'Torn');
+  await setScore(member, pigId, 'heart', {});
+  await member.farmRepository.updateFarm(farmId, { name: 'Elm Hill' });
+  await member.sessionRepository.saveConclusion(sessionId, 'Vaccinate');
+  await addPhoto(member, await createPig(member, { sessionId, pigNo: 1, scores: { liver: {} } }));
+  await member.pigRepository.mergeDuplicates(sessionId);
+  await readEverything(member, ids);
+  await member.sync();
+  await member.uploadPhotos();
+  await createPhotoDownloader(member)(colleaguePhoto);
+  await member.photoRepository.getPhoto(colleaguePhoto.id);
+  await member.photoRepository.deletePhoto(colleaguePhoto.id);
+  await member.sessionRepository.deleteSession(sessionId);
+  await syncInOrder(member, owner);
+  server.removeMember(farmId, member.userId);
+  await member.sync();
+  await member.farmRepository.purgeFarm(farmId);
+}
+
+test('no statement of the repositories or of sync scans a large table', async () => {
+  const team = await openTeam();
+  const { database } = team.member;
+  const listStatements = recordStatements(database);
+  await useEveryFeature(team);
+
+  const statements = new Map(listStatements());
+  const scans = [];
+  for (const [sql, parameters] of statements) {
+    const steps = await explainStatement(database, sql, parameters);
+    scans.push(...steps.filter(isTableScan).map((step) => ({ step, sql })));
+  }
+  expect(statements.size).toBeGreaterThan(100);
+  expect(scans).toEqual([]);
+});
+
+test('the recent sessions are read in index order, without sorting all sessions', async () => {
+  const { owner } = await openTeam();
+  const listStatements = recordStatements(owner.database);
+  await owner.sessionRepository.listSessions({ limit: 5 });
+  const steps = await explainStatement(owner.database, ...listStatements()[0]);
+  expect(steps.join('\n')).not.toContain('TEMP B-TREE');
+});

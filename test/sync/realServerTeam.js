@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient } from '../../src/api/createApiClient';
+import { createTestPlatform } from '../support/createTestPlatform';
+import { openDevice } from './openDevice';
+
+const PASSWORD = 'correct horse battery';
+
+const createPlatform = (server, fetch = globalThis.fetch) =>
+  createTestPlatform({ fetch, apiUrl: server.url });
+
+const createAnonymousApi = (server) => createApiClient({ platform: createPlatform(server) });
+
+export function registerAccount(server) {
+  const email = `${randomUUID()}@practice.example`;
+  const fields = { name: 'Test Vet', email, organisation: 'Test Practice', password: PASSWORD };
+  return createAnonymousApi(server).register(fields);
+}
+
+export async function signInAgain(server, account) {
+  const credentials = { email: account.user.email, password: PASSWORD };
+  Object.assign(account, await createAnonymousApi(server).login(credentials));
+}
+
+export function connectToRealServer(server, account, fetch) {
+  return openDevice({ platform: createPlatform(server, fetch), account });
+}
+
+export async function inviteMember(server, { owner, member, farmId }) {
+  const { email } = member.account.user;
+  await owner.api.createInvite(farmId, email);
+  await member.api.acceptInvite(server.mailbox.findLatestMessage(email).code);
+}
