@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { actionBound, makeObservable, observableRef, runInAction } from 'mobx';
 import { listUnscoredOrgans } from '../domain/pigs';
 import { OpenPig } from './scoring/OpenPig';
 import { PigEditor } from './scoring/PigEditor';
@@ -26,11 +26,12 @@ export class ScoringStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
-    makeAutoObservable(
-      this,
-      { interruptedTarget: false, scoring: observableRef, openError: observableRef },
-      { autoBind: true },
-    );
+    makeObservable(this, {
+      scoring: observableRef,
+      openError: observableRef,
+      open: actionBound,
+      reopenSession: actionBound,
+    });
     this.writer = new PigWriter(workspace);
   }
 

@@ -1,8 +1,9 @@
 import {
+  actionBound,
   compareStructural,
   computed,
   computedStruct,
-  makeAutoObservable,
+  makeObservable,
   observableRef,
 } from 'mobx';
 import { createNormalLobes, LOBE_CODES } from '../../domain/lungMethods';
@@ -34,11 +35,31 @@ export class PigEditor {
     this.#scoresByOrgan = Object.fromEntries(
       ORGANS.map((organ) => [organ, computed(() => openPig.pig.scores[organ])]),
     );
-    makeAutoObservable(
-      this,
-      { session: observableRef, skippedOrgans: observableRef, organStates: computedStruct },
-      { autoBind: true },
-    );
+    makeObservable(this, {
+      session: observableRef,
+      skippedOrgans: observableRef,
+      activeOrgan: observableRef,
+      selectedLobeCode: observableRef,
+      pigNo: computed,
+      notes: computed,
+      activePhoto: computed,
+      isLocked: computed,
+      isUntouched: computed,
+      lungMethod: computed,
+      organStates: computedStruct,
+      setSession: actionBound,
+      setView: actionBound,
+      selectOrgan: actionBound,
+      selectLobe: actionBound,
+      changeScore: actionBound,
+      toggleLobesAssessable: actionBound,
+      setHeartSeverity: actionBound,
+      setHeartNote: actionBound,
+      setNotes: actionBound,
+      setPigNumber: actionBound,
+      editPig: actionBound,
+      savePig: actionBound,
+    });
   }
 
   get pigNo() {

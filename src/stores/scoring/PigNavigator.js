@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import {
   createBlankPig,
   fillNormalScores,
@@ -28,7 +28,18 @@ export class PigNavigator {
     this.#writer = writer;
     this.#pigRepository = pigRepository;
     this.#haptics = haptics;
-    makeAutoObservable(this, { returnPigs: observableRef }, { autoBind: true });
+    makeObservable(this, {
+      returnPigs: observableRef,
+      isSessionFull: observableRef,
+      hasReadFailed: observableRef,
+      canUndo: computed,
+      hasPreviousPig: computed,
+      goToNextPig: actionBound,
+      fillNormalAndAdvance: actionBound,
+      skipPig: actionBound,
+      goToPreviousPig: actionBound,
+      undo: actionBound,
+    });
   }
 
   get canUndo() {

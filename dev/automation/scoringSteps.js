@@ -1,0 +1,36 @@
+import { ORGANS } from '../../src/domain/organs';
+
+/** Starts a session from Home, on a farm that is created with it unless it exists. */
+export async function startSession(
+  device,
+  { farmName = 'Oak Hill', batchId = 'B-2418', lungMethod } = {},
+) {
+  await device.tap('home.newSession');
+  await device.getField('domain.batchId').waitFor();
+  if (!(await device.getField('sessionSetup.farmName').isVisible())) {
+    await device.select('domain.farm', 'sessionSetup.newFarm');
+  }
+  await device.fill('sessionSetup.farmName', farmName);
+  await device.fill('domain.batchId', batchId);
+  for (const organ of ORGANS) {
+    await device.getControl(`domain.organ.${organ}`).check();
+  }
+  if (lungMethod) {
+    await device.select('domain.lungMethodLabel', `domain.lungMethod.${lungMethod}`);
+  }
+  await device.tap('sessionSetup.startScoring');
+  await device.getControl('scoring.finish').waitFor();
+}
+
+/** Taps the button for `value` on the scale whose name has the translation key `scaleKey`. */
+export function tapScore(device, scaleKey, value) {
+  return device.tap(`${device.translate(scaleKey)}: ${value}`);
+}
+
+/** Scores lobes in the detail view. `values` maps lobe codes to button values. */
+export async function scoreLobes(device, values) {
+  for (const [lobeCode, value] of Object.entries(values)) {
+    await device.tap(`domain.lobe.${lobeCode}`);
+    await tapScore(device, `domain.lobe.${lobeCode}`, value);
+  }
+}

@@ -1,0 +1,63 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { TitleBar } from '../../components/TitleBar';
+import { getToday } from '../../domain/calendarDate';
+import { useFormatters } from '../../i18n/formatters';
+import { ROUTES } from '../../navigation/routes';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { listSessionRows } from '../shared/listSessionRows';
+import { SignInAgainBanner } from '../shared/SignInAgainBanner';
+import { DraftCard } from './DraftCard';
+import { NoSessions } from './NoSessions';
+import { RecentSessions } from './RecentSessions';
+import { SyncButton } from './SyncButton';
+
+const RECENT_SESSION_COUNT = 8;
+
+async function loadHome(workspace) {
+  const [draft, rows] = await Promise.all([
+    workspace.sessionRepository.getDraftToContinue(),
+    listSessionRows(workspace, { limit: RECENT_SESSION_COUNT }),
+  ]);
+  const hasFarms = rows.length > 0 || (await workspace.farmRepository.listFarms()).length > 0;
+  return { draft, rows, hasFarms };
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+  const workspace = useWorkspace();
+  const query = useLiveQuery(useCallback(() => loadHome(workspace), [workspace]));
+  return (
+    <Screen
+      header={
+        <TitleBar
+          overline={formatWeekday(getToday())}
+          title={t('home.title')}
+          trailing={<SyncButton />}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('home.newSession')}
+          onPress={() => navigation.navigate(ROUTES.SessionSetup)}
+        />
+      }
+    >
+      <SignInAgainBanner />
+      <QueryContent query={query}>
+        {({ draft, rows, hasFarms }) => (
+          <>
+            {draft && <DraftCard {...draft} />}
+            {rows.length > 0 ? <RecentSessions rows={rows} /> : <NoSessions hasFarms={hasFarms} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

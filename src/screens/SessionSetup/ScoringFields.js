@@ -1,0 +1,64 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/Field';
+import { SelectField } from '../../components/SelectField';
+import { LUNG_METHOD_CODES } from '../../domain/lungMethods';
+import { CONTEXTS } from '../../domain/sessions';
+import { LungMethodAdvice } from './LungMethodAdvice';
+import { OrganSelector } from './OrganSelector';
+
+/** Context, organs and lung method. What already has scores (`scoredOrgans`) is locked. */
+export function ScoringFields({ control, sessionId, scoredOrgans }) {
+  const { t } = useTranslation();
+  const { field: context } = useController({ control, name: 'context' });
+  const { field: lungMethod } = useController({ control, name: 'lungMethod' });
+  const { field: organs, fieldState: organsState } = useController({
+    control,
+    name: 'organs',
+    rules: { required: t('sessionSetup.organRequired') },
+  });
+  const hasLungs = organs.value.includes('lung');
+  const isMethodLocked = scoredOrgans.includes('lung');
+  return (
+    <>
+      <SelectField
+        label={t('domain.contextLabel')}
+        options={CONTEXTS.map((value) => ({ value, label: t(`domain.context.${value}`) }))}
+        value={context.value}
+        onChange={context.onChange}
+      />
+      <Field
+        label={t('sessionSetup.organs')}
+        error={organsState.error?.message}
+        hint={scoredOrgans.length > 0 ? t('sessionSetup.organsLocked') : undefined}
+      >
+        <OrganSelector
+          selectedOrgans={organs.value}
+          lockedOrgans={scoredOrgans}
+          onChange={organs.onChange}
+        />
+      </Field>
+      {hasLungs && (
+        <SelectField
+          label={t('domain.lungMethodLabel')}
+          options={LUNG_METHOD_CODES.map((value) => ({
+            value,
+            label: t(`domain.lungMethod.${value}`),
+          }))}
+          value={lungMethod.value}
+          hint={isMethodLocked ? t('sessionSetup.methodLocked') : undefined}
+          disabled={isMethodLocked}
+          onChange={lungMethod.onChange}
+        />
+      )}
+      {hasLungs && !isMethodLocked && (
+        <LungMethodAdvice
+          control={control}
+          sessionId={sessionId}
+          lungMethod={lungMethod.value}
+          onChange={lungMethod.onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+
+/** The set-up that "Next batch" carries over. */
+export function SetupSummary({ values, onExpand }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const lines = [
+    [formatDate(values.date), t(`domain.context.${values.context}`)].join(' · '),
+    values.organs.map((organ) => t(`domain.organ.${organ}`)).join(', '),
+    values.organs.includes('lung') && t(`domain.lungMethod.${values.lungMethod}`),
+  ];
+  return (
+    <Card>
+      <SectionHeading title={t('sessionSetup.sameSetup')} />
+      <Text color="textSecondary">{lines.filter(Boolean).join('\n')}</Text>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('sessionSetup.changeSetup')}
+        onPress={onExpand}
+      />
+    </Card>
+  );
+}

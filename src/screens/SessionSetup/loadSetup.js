@@ -1,0 +1,59 @@
+import { getToday } from '../../domain/calendarDate';
+import { ORGANS } from '../../domain/organs';
+
+/** The farm picker's value for a farm that is created together with the session. */
+export const NEW_FARM = 'new';
+
+async function loadEditedSession({ sessionRepository, statisticsRepository }, sessionId) {
+  const session = await sessionRepository.getSession(sessionId);
+  if (session === null) {
+    return null;
+  }
+  const [{ sections }] = await statisticsRepository.listSummaries([session]);
+  const scoredOrgans = sections
+    .filter((section) => section.scoredCount > 0)
+    .map((section) => section.organ);
+  return { template: session, scoredOrgans };
+}
+
+/** A new session starts like the given template, or like the latest session (of `farmId`). */
+async function loadTemplate({ sessionRepository }, { templateSessionId, farmId }) {
+  const [template] = templateSessionId
+    ? [await sessionRepository.getSession(templateSessionId)]
+    : await sessionRepository.listSessions({ farmId, limit: 1 });
+  return { template, scoredOrgans: [] };
+}
+
+function getInitialFarmId(farms, preferredFarmId) {
+  if (farms.length === 0) {
+    return NEW_FARM;
+  }
+  if (farms.length === 1) {
+    return farms[0].id;
+  }
+  // The vet chooses: a batch filed under the previous batch's farm could not be moved later.
+  return farms.some((farm) => farm.id === preferredFarmId) ? preferredFarmId : '';
+}
+
+/** Returns `{ farms, scoredOrgans, initialValues }`, or null if the session to edit is gone. */
+export async function loadSetup(workspace, { sessionId, templateSessionId, farmId }) {
+  const farms = await workspace.farmRepository.listFarms();
+  const source = sessionId
+    ? await loadEditedSession(workspace, sessionId)
+    : await loadTemplate(workspace, { templateSessionId, farmId });
+  if (source === null) {
+    return null;
+  }
+  const { template, scoredOrgans } = source;
+  const keepsMethod = Boolean(sessionId ?? templateSessionId);
+  const initialValues = {
+    farmId: sessionId ? template.farmId : getInitialFarmId(farms, farmId),
+    farmName: '',
+    batchId: sessionId ? template.batchId : '',
+    date: sessionId ? template.date : getToday(),
+    context: template?.context ?? 'slaughter',
+    organs: template?.organs ?? ORGANS,
+    lungMethod: (keepsMethod && template?.lungMethod) || workspace.getUser().defaultLungMethod,
+  };
+  return { farms, scoredOrgans, initialValues };
+}
