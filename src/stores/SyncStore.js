@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { computed, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import { createSyncStatusRepository } from '../database/syncStatusRepository';
 import { createPhotoFileRepository } from '../database/photoFileRepository';
 import { createPhotoDownloader } from '../sync/createPhotoDownloader';
@@ -34,11 +34,16 @@ export class SyncStore {
   #hasOfflineWork = false;
 
   constructor(workspace) {
-    makeAutoObservable(
-      this,
-      { pendingCounts: observableRef, problems: observableRef },
-      { autoBind: true },
-    );
+    makeObservable(this, {
+      pendingCounts: observableRef,
+      problems: observableRef,
+      lastSuccessAt: observable,
+      isRunningByJob: observable,
+      errorsByJob: observable,
+      pendingCount: computed,
+      status: computed,
+      isFirstSync: computed,
+    });
     this.#workspace = { getTime: Date.now, ...workspace };
     this.#statusRepository = createSyncStatusRepository(workspace);
     const dependencies = { ...this.#workspace, isScoring: () => this.#isScoring };
