@@ -1,4 +1,4 @@
-import { makeAutoObservable, onBecomeObserved, onBecomeUnobserved } from 'mobx';
+import { action, makeObservable, observable, onBecomeObserved, onBecomeUnobserved } from 'mobx';
 import { getPhotoPath } from '../sync/getPhotoPath';
 
 /** The camera permission and the photo files. Photo rows are saved with their pig. */
@@ -11,7 +11,7 @@ export class PhotoStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeObservable(this, { isCameraDenied: observable, setCameraDenied: action });
 
     // The permission changes in the system settings, so it is read again on return to the app.
     onBecomeObserved(this, 'isCameraDenied', () => {
