@@ -46,8 +46,8 @@ export function findLayoutProblems() {
     const name = control.ariaLabel || control.getAttribute('aria-labelledby') || getText(control);
     if (!name) return `Control without a name: ${control.outerHTML.slice(0, 80)}`;
     const { width, height } = control.getBoundingClientRect();
-    // An element that ignores touches only describes a part of a larger target to screen readers.
-    const isTarget = getComputedStyle(control).pointerEvents !== 'none';
+    // A lobe's element is for screen readers. The touch target is the whole diagram.
+    const isTarget = control.dataset.testid !== 'lobeTarget';
     const isSmall = isTarget && Math.min(width, height) < MINIMUM_TARGET_SIZE - TOLERANCE;
     return isSmall ? `Small target (${Math.round(width)} x ${Math.round(height)}): "${name}"` : [];
   }

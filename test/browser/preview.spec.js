@@ -70,3 +70,25 @@ test('the PDF printer returns a PDF', async ({ request, previewUrl }) => {
 
   expect((await response.text()).slice(0, 5)).toBe('%PDF-');
 });
+
+test('the database keeps a write when the page reloads straight after the tap', async ({
+  openDevice,
+  demoUsers,
+}) => {
+  const phone = await openDevice({ user: demoUsers.vet });
+  await phone.waitUntilIdle();
+  await phone.setAirplaneMode(true);
+  await phone.tap('B-2417');
+  await phone.tap(/continue/i);
+  const advanceButton = phone.getControl('scoring.allNormalNext');
+
+  await Promise.all([
+    phone.frame.waitForEvent('load'),
+    advanceButton.evaluate((button) => {
+      button.click();
+      window.location.reload();
+    }),
+  ]);
+
+  await expect(phone.getText('37 pigs saved on this phone')).toBeVisible();
+});
