@@ -10,9 +10,10 @@ export function LobeMap({ metrics, height }) {
   const { t } = useTranslation();
   const { describeMetric, formatValue } = useResultText();
   const { lobes } = layoutLobeMap(metrics);
+  // The caption carries the percent sign, for which the narrow lobes have no room.
   const labelledLobes = lobes.map(({ lobeCode, severity, result }) => [
     lobeCode,
-    { severity, label: formatValue(result).replace(/\s/, '') },
+    { severity, label: formatValue(result).replace(/\s?%/, '') },
   ]);
   const descriptions = lobes.map(({ result }) => describeMetric(result));
   return (
@@ -22,7 +23,7 @@ export function LobeMap({ metrics, height }) {
       aria-label={[t('results.summary.lobeMap'), ...descriptions].join('. ')}
       style={[styles.map, { width: height * LUNG_ASPECT_RATIO }]}
     >
-      <LungDiagram lobes={Object.fromEntries(labelledLobes)} height={height} labelSize={24} />
+      <LungDiagram lobes={Object.fromEntries(labelledLobes)} height={height} labelSize={28} />
       <View style={styles.sides}>
         {['left', 'right'].map((side) => (
           <Text key={side} variant="caption" color="textSecondary" allowFontScaling={false}>

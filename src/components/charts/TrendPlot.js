@@ -50,6 +50,15 @@ function Marker({ marker: { x, y, isDraft }, radius }) {
   );
 }
 
+/** One path for all dots, because each SVG element is a native view. */
+function Dots({ markers, radius, opacity }) {
+  const { colors } = useTheme();
+  const arc = `a${radius} ${radius} 0 1 0`;
+  const createDot = ({ x, y }) =>
+    `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+  return <Path d={markers.map(createDot).join('')} fill={colors.primary} fillOpacity={opacity} />;
+}
+
 function SelectedMarker({ marker }) {
   const { colors } = useTheme();
   const { x, y, lowerY, upperY } = marker;
@@ -85,11 +94,12 @@ export function TrendPlot({ layout, unit, width, height, selectedSessionId }) {
         strokeWidth={2.25}
         strokeLinejoin="round"
       />
-      <G opacity={isDense ? 0.35 : 1}>
-        {markers.map((marker) => (
-          <Marker key={marker.sessionId} marker={marker} radius={radius} />
+      <Dots markers={markers} radius={radius} opacity={isDense ? 0.35 : 1} />
+      {markers
+        .filter(({ isDraft }) => isDraft)
+        .map((marker) => (
+          <Marker key={marker.sessionId} marker={marker} radius={MARKER_RADIUS.regular} />
         ))}
-      </G>
       <SelectedMarker marker={markers.find(({ sessionId }) => sessionId === selectedSessionId)} />
     </Svg>
   );

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { useResultText } from '../../i18n/resultText';
-import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, spacing } from '../../styles';
+import {
+  createStylesHook,
+  FIXED_LAYOUT_FONT_SCALE,
+  getSeverityColors,
+  radius,
+  spacing,
+} from '../../styles';
 import { Text } from '../Text';
 
 /** With more columns, a row's name moves above its values, so that six fit on a 360 dp screen. */
@@ -42,9 +48,23 @@ export function ComparisonHeader({ sessions }) {
   );
 }
 
+/** Shading by prevalence lets the eye find the worst batch in a table of many figures. */
+function ResultValue({ result, isShaded }) {
+  const styles = useStyles();
+  const { formatValue } = useResultText();
+  const shade = isShaded ? getSeverityColors(result.value) : null;
+  return (
+    <View style={[styles.valueBox, shade && { backgroundColor: shade.fill }]}>
+      <CellText variant="label" color="text" style={[styles.value, shade && { color: shade.text }]}>
+        {formatValue(result)}
+      </CellText>
+    </View>
+  );
+}
+
 function ResultCell({ result, hasDetails }) {
   const styles = useStyles();
-  const { formatCounts, formatInterval, formatValue } = useResultText();
+  const { formatCounts, formatInterval } = useResultText();
   if (result === null || result.value === null) {
     return (
       <View style={styles.cell}>
@@ -54,9 +74,10 @@ function ResultCell({ result, hasDetails }) {
   }
   return (
     <View style={styles.cell}>
-      <CellText variant="label" color="text" style={styles.value}>
-        {formatValue(result)}
-      </CellText>
+      <ResultValue
+        result={result}
+        isShaded={hasDetails && result.unit === 'proportion' && result.value > 0}
+      />
       {hasDetails && <CellText>{formatCounts(result)}</CellText>}
       {hasDetails && result.unit === 'proportion' && <CellText>{formatInterval(result)}</CellText>}
     </View>
@@ -104,6 +125,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
+  valueBox: { alignSelf: 'center', minWidth: 46, marginBottom: 2, borderRadius: radius.badge },
   value: { fontVariant: ['tabular-nums'] },
   inlineName: { width: '42%', paddingLeft: spacing.sm },
   stackedName: { paddingHorizontal: spacing.sm },

@@ -33,7 +33,8 @@ function KeyFigure({ term, name, result, details }) {
 
 export function KeyFigures({ section: { organ, lungMethod, metrics } }) {
   const { t } = useTranslation();
-  const { formatCounts, formatInterval, formatValue, getMetricName } = useResultText();
+  const { formatCounts, formatDetails, formatInterval, formatValue, getMetricName } =
+    useResultText();
   const prevalence = metrics[MAIN_FIGURES[organ].prevalenceId];
   const mean = metrics[MAIN_FIGURES[organ].meanId];
   const { appIndex, medianLungTotal } = metrics;
@@ -43,7 +44,11 @@ export function KeyFigures({ section: { organ, lungMethod, metrics } }) {
         term="interval"
         name={t('results.summary.prevalence')}
         result={prevalence}
-        details={[formatCounts(prevalence), formatInterval(prevalence)]}
+        details={
+          appIndex
+            ? [formatCounts(prevalence), formatInterval(prevalence)]
+            : [formatDetails(prevalence)]
+        }
       />
       <KeyFigure
         term={lungMethod === 'LOBE7_0_4' ? 'epIndex' : 'mean'}

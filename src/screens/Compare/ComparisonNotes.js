@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
+import { LUNG_METHODS } from '../../domain/lungMethods';
 import { isSmallSample } from '../../domain/statistics';
 
 export function ComparisonWarnings({ comparison: { sessions, exclusions } }) {
@@ -21,11 +22,12 @@ export function ComparisonWarnings({ comparison: { sessions, exclusions } }) {
   );
 }
 
-export function ComparisonLegend({ comparison: { groups } }) {
+export function ComparisonLegend({ comparison: { groups, lungMethod } }) {
   const { t } = useTranslation();
   const results = groups.flatMap(({ rows }) => rows.flatMap((row) => row.results));
   const notes = [
     t('results.compare.legend'),
+    LUNG_METHODS[lungMethod]?.isGraded && t('results.summary.estimateNote'),
     results.some((result) => result === null || result.value === null) &&
       t('results.compare.dashLegend'),
     results.some((result) => result !== null && isSmallSample(result.scoredCount)) &&

@@ -25,7 +25,7 @@ function SessionChoice({ session, isChecked, conflict, onPress }) {
   const { formatShortDate } = useFormatters();
   const facts = [
     formatShortDate(session.date),
-    t(`domain.context.${session.context}`),
+    conflict === null && t(`domain.context.${session.context}`),
     session.status === 'draft' && t('domain.status.draft'),
   ];
   const note = conflict

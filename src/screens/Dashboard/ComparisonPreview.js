@@ -48,5 +48,5 @@ export function ComparisonPreview({ sessionIds, metricId }) {
 }
 
 const styles = StyleSheet.create({
-  table: { marginHorizontal: -spacing.sm, marginVertical: -spacing.sm },
+  table: { marginHorizontal: -spacing.sm, marginTop: -spacing.md },
 });

@@ -7,6 +7,7 @@ import { ExplainedChange } from '../../components/results/ExplainedChange';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
+import { LUNG_METHODS } from '../../domain/lungMethods';
 import { findMetricResult } from '../../domain/sessionSummary';
 import { isSmallSample } from '../../domain/statistics';
 import { DENSE_POINT_COUNT } from '../../domain/trendGeometry';
@@ -66,7 +67,12 @@ function TrendNotes({ trend: { points, exclusions } }) {
   const { describeExclusions } = useResultText();
   const isDense = points.length > DENSE_POINT_COUNT;
   const hasBand = points.length > 1 && !isDense && points.some(({ result }) => result.interval);
+  const isEstimate = points.some(
+    ({ result, lungMethods }) =>
+      result.metricId === 'meanPercentAffected' && LUNG_METHODS[lungMethods[0]].isGraded,
+  );
   const notes = [
+    isEstimate && t('results.summary.estimateNote'),
     points.length === 1 && t('results.trend.singleBatch'),
     hasBand && t('results.trend.bandLegend'),
     isDense && t('results.trend.denseLegend'),

@@ -12,7 +12,7 @@ import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { DeleteDialog } from './DeleteDialog';
+import { ActionDialog } from './ActionDialog';
 import { PigRow } from './PigRow';
 
 function PigList({ session, pigs, duplicates, status, onDelete }) {
@@ -86,10 +86,12 @@ export function PigsTab({ session, duplicates, status }) {
         )}
       </QueryContent>
       {pigToDelete && (
-        <DeleteDialog
+        <ActionDialog
+          isDestructive
+          confirmLabel={t('common.delete')}
           title={t('results.pigs.deleteTitle', { pigNo: pigToDelete.pigNo })}
           message={t('results.pigs.deleteMessage')}
-          onDelete={() => pigRepository.deletePig(pigToDelete.id)}
+          onConfirm={() => pigRepository.deletePig(pigToDelete.id)}
           onClose={() => setPigToDelete(null)}
         />
       )}

@@ -5,7 +5,7 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { getSessionTitle, isSessionEditable } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { DeleteDialog } from './DeleteDialog';
+import { ActionDialog } from './ActionDialog';
 
 export function SessionMenu({ session }) {
   const { t } = useTranslation();
@@ -41,10 +41,12 @@ export function SessionMenu({ session }) {
     <>
       <OverflowMenu items={items.filter(Boolean)} />
       {isConfirming && (
-        <DeleteDialog
+        <ActionDialog
+          isDestructive
+          confirmLabel={t('common.delete')}
           title={t('results.detail.deleteTitle', { title: getSessionTitle(session) })}
           message={t('results.detail.deleteMessage', { count: session.pigCount })}
-          onDelete={deleteSession}
+          onConfirm={deleteSession}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { OrganCard } from '../../components/results/OrganCard';
 import { Text } from '../../components/Text';
 import { isSmallSample } from '../../domain/statistics';
-import { ConclusionCard } from './ConclusionCard';
+import { ConclusionCard } from '../shared/ConclusionCard';
 import { tabStyles } from './tabStyles';
 
 export function SummaryTab({ session, results, status, onSelectTab }) {
