@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { OrganCard } from '../../components/results/OrganCard';
 import { isSmallSample } from '../../domain/statistics';
-import { ConclusionCard } from '../SessionDetail/ConclusionCard';
+import { ConclusionCard } from '../shared/ConclusionCard';
 import { PhotoPicker } from './PhotoPicker';
 import { ReportCover } from './ReportCover';
 
