@@ -42,7 +42,7 @@ function exportBundle(platform, outputDirectory) {
 
 function assertNoDevelopmentSources(sourceMapPath) {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const developmentSources = findDevelopmentSources(sources, process.cwd());
+  const developmentSources = findDevelopmentSources(sources);
   if (developmentSources.length > 0) {
     throw new Error(`${sourceMapPath} lists development code: ${developmentSources.join(', ')}`);
   }

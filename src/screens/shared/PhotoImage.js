@@ -72,7 +72,7 @@ export const PhotoImage = observer(function PhotoImage({ photo, style, contentFi
           aria-label={t('photos.uploadFailedTitle')}
           style={styles.warning}
         >
-          <Icon name="alert" size={16} color="warning" />
+          <Icon name="alert" size={14} color="warning" />
         </View>
       )}
     </View>
@@ -84,10 +84,10 @@ const useStyles = createStylesHook((colors) => ({
   placeholder: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
   warning: {
     position: 'absolute',
-    top: spacing.xs,
-    left: spacing.xs,
+    top: 0,
+    left: 0,
     padding: spacing.xs,
-    borderRadius: radius.badge,
+    borderBottomRightRadius: radius.badge,
     backgroundColor: colors.warningContainer,
   },
 }));

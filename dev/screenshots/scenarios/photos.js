@@ -1,0 +1,74 @@
+const UPLOAD_ATTEMPT_COUNT = 6;
+const PHOTO_REQUESTS = '**/api/photos/*';
+
+async function openCamera(device) {
+  await device.tap('home.continueAtPig', { pigNo: 37 });
+  await device.tap('scoring.photo');
+  await device.getControl('photos.takePhoto').waitFor();
+}
+
+async function takePhoto(device) {
+  await openCamera(device);
+  await device.tap('photos.takePhoto');
+  await device.tap('photos.usePhoto');
+  await device.getControl('scoring.viewPhoto').waitFor();
+}
+
+async function openSessionPhotos(device) {
+  await device.tap(/B-2409/);
+  await device.tap(/^(Photos|Fotos) \(/);
+}
+
+const openFirstPhoto = (device) => device.tap(/^(Pig|Cerdo|Schwein) \d+, /);
+
+export const scenarios = {
+  async camera(device, { capture }) {
+    await openCamera(device);
+    await capture('viewfinder');
+    await device.tap('photos.flash');
+    await capture('flash');
+    await device.tap('photos.takePhoto');
+    await device.getControl('photos.usePhoto').waitFor();
+    await capture('review');
+    await device.tap('common.back');
+  },
+  async 'camera-failed'(device, { page }) {
+    await openCamera(device);
+    await page.locator('.viewfinder').dispatchEvent('error');
+    await device.getText('photos.cameraFailedTitle').waitFor();
+  },
+  async pending(device, { capture }) {
+    await device.setAirplaneMode(true);
+    await takePhoto(device);
+    await capture('thumbnail');
+    await device.tap('scoring.viewPhoto');
+    await capture('viewer');
+    await device.tap('photos.deletePhoto');
+  },
+  'upload-failed': {
+    account: 'copy',
+    async run(device, { page, capture }) {
+      await page.route(PHOTO_REQUESTS, (route) =>
+        route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Failed' } }),
+      );
+      await takePhoto(device);
+      // Each reconnect starts an attempt without waiting for the backoff.
+      for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT; attempt += 1) {
+        await device.setAirplaneMode(true);
+        await device.setAirplaneMode(false);
+        await device.waitUntilIdle();
+      }
+      await capture('thumbnail');
+      await device.tap('scoring.viewPhoto');
+      await device.getText('photos.uploadFailedMessage').waitFor();
+    },
+  },
+  async 'not-downloaded'(device, { capture }) {
+    await device.setAirplaneMode(true);
+    await openSessionPhotos(device);
+    await capture('grid');
+    await openFirstPhoto(device);
+    await capture('viewer');
+    await device.setAirplaneMode(false);
+  },
+};
