@@ -108,6 +108,15 @@ images:
       en: Only the back of the caudal lobes still holds air. The dark red colour suggests a recent lesion.
       es: Solo la parte posterior de los lóbulos caudales conserva aire. El color rojo oscuro sugiere una lesión reciente.
       de: Nur der hintere Teil der Hauptlappen ist noch lufthaltig. Die dunkelrote Farbe spricht für einen frischen Prozess.
+  - file: lung-pleurisy-0.webp
+    condition: pleurisy
+    trueValues: { pleurisy: 0 }
+    isThumbnail: true
+    label: { en: Smooth pleura, es: Pleura lisa, de: Glatte Pleura }
+    caption:
+      en: The backs of both caudal lobes are smooth and shiny, with no tags or tears. The white streaks are reflections.
+      es: El dorso de ambos lóbulos caudales es liso y brillante, sin bridas ni desgarros. Los trazos blancos son reflejos.
+      de: Beide Hauptlappen sind dorsal glatt und glänzend, ohne Zotten oder Einrisse. Die weißen Streifen sind Lichtreflexe.
   - file: lung-pleurisy-1.webp
     condition: pleurisy
     trueValues: { pleurisy: 1 }
@@ -809,7 +818,7 @@ images:
     condition: ileitis
     trueValues: { ileitisGrade: 0 }
     isThumbnail: true
-    label: &ileitis0 { en: Thin wall, es: Pared fina, de: Dünne Wand }
+    label: { en: Thin wall, es: Pared fina, de: Dünne Wand }
     caption: &ileitis0Caption
       en: The mucosa is pale and smooth, the wall thin and pliable, and the lumen wide.
       es: La mucosa es pálida y lisa, la pared fina y flexible, y la luz amplia.
@@ -817,23 +826,26 @@ images:
   - file: intestine-grade-0-opening.webp
     condition: ileitis
     trueValues: { ileitisGrade: 0 }
-    label: *ileitis0
+    label: &opened
+      en: Serosa and cut edge
+      es: Serosa y borde de corte
+      de: Serosa und Schnittrand
     caption: *ileitis0Caption
   - file: intestine-grade-0-mucosa.webp
     condition: ileitis
     trueValues: { ileitisGrade: 0 }
-    label: *ileitis0
+    label: &mucosa { en: Mucosa, es: Mucosa, de: Schleimhaut }
     caption: *ileitis0Caption
   - file: intestine-grade-0-section.webp
     condition: ileitis
     trueValues: { ileitisGrade: 0 }
-    label: *ileitis0
+    label: &section { en: Cross-section, es: Corte transversal, de: Querschnitt }
     caption: *ileitis0Caption
   - file: intestine-grade-1.webp
     condition: ileitis
     trueValues: { ileitisGrade: 1 }
     isThumbnail: true
-    label: &ileitis1 { en: Slight thickening, es: Engrosamiento leve, de: Leicht verdickt }
+    label: { en: Slight thickening, es: Engrosamiento leve, de: Leicht verdickt }
     caption: &ileitis1Caption
       en: The mucosa is reddened, with low folds. The wall is a little thicker, but the lumen is still wide.
       es: La mucosa está enrojecida, con pliegues bajos. La pared es algo más gruesa, pero la luz sigue amplia.
@@ -841,23 +853,23 @@ images:
   - file: intestine-grade-1-opening.webp
     condition: ileitis
     trueValues: { ileitisGrade: 1 }
-    label: *ileitis1
+    label: *opened
     caption: *ileitis1Caption
   - file: intestine-grade-1-mucosa.webp
     condition: ileitis
     trueValues: { ileitisGrade: 1 }
-    label: *ileitis1
+    label: *mucosa
     caption: *ileitis1Caption
   - file: intestine-grade-1-section.webp
     condition: ileitis
     trueValues: { ileitisGrade: 1 }
-    label: *ileitis1
+    label: *section
     caption: *ileitis1Caption
   - file: intestine-grade-2.webp
     condition: ileitis
     trueValues: { ileitisGrade: 2 }
     isThumbnail: true
-    label: &ileitis2 { en: Ridged mucosa, es: Mucosa plegada, de: Gefaltete Schleimhaut }
+    label: { en: Ridged mucosa, es: Mucosa plegada, de: Gefaltete Schleimhaut }
     caption: &ileitis2Caption
       en: Deep, brain-like ridges thicken the wall and narrow the lumen. There is no membrane and no blood.
       es: Pliegues profundos, de aspecto cerebriforme, engrosan la pared y estrechan la luz. No hay membrana ni sangre.
@@ -865,23 +877,23 @@ images:
   - file: intestine-grade-2-opening.webp
     condition: ileitis
     trueValues: { ileitisGrade: 2 }
-    label: *ileitis2
+    label: *opened
     caption: *ileitis2Caption
   - file: intestine-grade-2-mucosa.webp
     condition: ileitis
     trueValues: { ileitisGrade: 2 }
-    label: *ileitis2
+    label: *mucosa
     caption: *ileitis2Caption
   - file: intestine-grade-2-section.webp
     condition: ileitis
     trueValues: { ileitisGrade: 2 }
-    label: *ileitis2
+    label: *section
     caption: *ileitis2Caption
   - file: intestine-grade-3.webp
     condition: ileitis
     trueValues: { ileitisGrade: 3 }
     isThumbnail: true
-    label: &necrotic { en: Necrotic membrane, es: Membrana necrótica, de: Nekrotischer Belag }
+    label: { en: Necrotic membrane, es: Membrana necrótica, de: Nekrotischer Belag }
     caption: &necroticCaption
       en: A yellow-grey, crumbly membrane sticks to the thickened mucosa. The gut is as stiff as a hose.
       es: Una membrana friable de color gris amarillento se adhiere a la mucosa engrosada. El intestino está rígido como una manguera.
@@ -889,7 +901,7 @@ images:
   - file: intestine-grade-3-clot.webp
     condition: ileitis
     trueValues: { ileitisGrade: 3 }
-    label: &clot { en: Blood clot, es: Coágulo de sangre, de: Blutkoagulum }
+    label: { en: Blood clot, es: Coágulo de sangre, de: Blutkoagulum }
     caption: &clotCaption
       en: A dark clot fills the lumen of a thickened, deep red ileum, as in the acute haemorrhagic form.
       es: Un coágulo oscuro llena la luz de un íleon engrosado y de color rojo intenso, como en la forma hemorrágica aguda.
@@ -897,17 +909,17 @@ images:
   - file: intestine-grade-3-opening.webp
     condition: ileitis
     trueValues: { ileitisGrade: 3 }
-    label: *necrotic
+    label: *opened
     caption: *necroticCaption
   - file: intestine-grade-3-mucosa.webp
     condition: ileitis
     trueValues: { ileitisGrade: 3 }
-    label: *necrotic
+    label: *mucosa
     caption: *necroticCaption
   - file: intestine-grade-3-section.webp
     condition: ileitis
     trueValues: { ileitisGrade: 3 }
-    label: *clot
+    label: *section
     caption: *clotCaption
   - file: heart-normal.webp
     condition: normalHeart
@@ -977,7 +989,7 @@ images:
   - file: liver-milk-spots-1.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 1 }
-    label: &milkSpots { en: Milk spots, es: Manchas de leche, de: Milkspots }
+    label: &lowBand { en: Milk spots 1–10, es: Manchas de leche 1–10, de: Milkspots 1–10 }
     caption: &spotsFew
       en: Each white, net-like scar with a blurred edge is one spot. A smooth curved streak is a reflection.
       es: Cada cicatriz blanca, reticulada y de borde difuso es una mancha. Un trazo liso y curvo es un reflejo.
@@ -985,28 +997,28 @@ images:
   - file: liver-milk-spots-3.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 3 }
-    label: *milkSpots
+    label: *lowBand
     caption: *spotsFew
   - file: liver-milk-spots-5.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 5 }
-    label: *milkSpots
+    label: *lowBand
     caption: *spotsFew
   - file: liver-milk-spots-7.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 7 }
     isThumbnail: true
-    label: *milkSpots
+    label: *lowBand
     caption: *spotsFew
   - file: liver-milk-spots-8.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 8 }
-    label: *milkSpots
+    label: *lowBand
     caption: *spotsFew
   - file: liver-milk-spots-10.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 10 }
-    label: *milkSpots
+    label: *lowBand
     caption:
       en: 'Exactly ten spots: the most that the 1–10 band holds. Size does not matter, only the number.'
       es: 'Exactamente diez manchas: el máximo del intervalo 1–10. No importa el tamaño, solo el número.'
@@ -1014,7 +1026,10 @@ images:
   - file: liver-milk-spots-11.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 11 }
-    label: *milkSpots
+    label: &highBand
+      en: Milk spots over 10
+      es: Más de 10 manchas de leche
+      de: Milkspots über 10
     caption:
       en: 'Exactly eleven spots: the fewest in the top band. Near the boundary, count rather than estimate.'
       es: 'Exactamente once manchas: el mínimo del intervalo superior. Cerca del límite, cuente en lugar de estimar.'
@@ -1022,7 +1037,7 @@ images:
   - file: liver-milk-spots-13.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 13 }
-    label: *milkSpots
+    label: *highBand
     caption: &spotsMany
       en: White scars lie on several lobes. Count lobe by lobe, small ones too, and stop once you pass ten.
       es: Hay cicatrices blancas en varios lóbulos. Cuente lóbulo a lóbulo, también las pequeñas, y pare al pasar de diez.
@@ -1030,23 +1045,18 @@ images:
   - file: liver-milk-spots-16.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 16 }
-    label: *milkSpots
-    caption: *spotsMany
-  - file: liver-milk-spots-20.webp
-    condition: milkSpots
-    trueValues: { milkSpotCount: 20 }
-    label: *milkSpots
+    label: *highBand
     caption: *spotsMany
   - file: liver-milk-spots-24.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 24 }
     isThumbnail: true
-    label: *milkSpots
+    label: *highBand
     caption: *spotsMany
   - file: liver-milk-spots-32.webp
     condition: milkSpots
     trueValues: { milkSpotCount: 32 }
-    label: *milkSpots
+    label: *highBand
     caption: *spotsMany
   - file: liver-pale.webp
     condition: discoloration

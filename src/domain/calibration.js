@@ -5,9 +5,6 @@ export const CALIBRATION_SCALES = ['lobe', 'pleurisy', 'ileitis', 'milkSpots'];
 
 export const MAXIMUM_QUESTION_COUNT = 20;
 
-/** Misses in one direction must outnumber the others by this many to count as a tendency. */
-const MINIMUM_BIAS_MARGIN = 2;
-
 /** The bands of Landis and Koch, with everything up to 0.20 as one. */
 const KAPPA_BANDS = [
   { level: 'poor', maximum: 0.2 },
@@ -76,7 +73,9 @@ export function getKappaLevel(kappa) {
   return KAPPA_BANDS.find((band) => kappa <= band.maximum).level;
 }
 
+/** A tendency needs at least two misses in one direction, and more than twice those in the other. */
 export function getBias({ higherCount, lowerCount }) {
-  if (Math.abs(higherCount - lowerCount) < MINIMUM_BIAS_MARGIN) return 'none';
-  return higherCount > lowerCount ? 'high' : 'low';
+  const isDominant = (count, otherCount) => count >= 2 && count > 2 * otherCount;
+  if (isDominant(higherCount, lowerCount)) return 'high';
+  return isDominant(lowerCount, higherCount) ? 'low' : 'none';
 }

@@ -56,24 +56,26 @@ export function sortImages(images) {
   return [...images].sort(compareImages);
 }
 
+/** A graded topic shows one picture per grade first, so that its whole scale is seen at once. */
+function getSectionId(image) {
+  const { id, organ, scale } = getTopic(image);
+  if (id === 'lobe') return image.trueValues.lobeCode;
+  if (organ === 'heart') return organ;
+  return scale && !image.isThumbnail ? `${id}Examples` : id;
+}
+
 /**
- * Groups sorted `images` into `{ topic, lobeCode, images }`: a section per topic, and one per lobe
- * for close-ups. Unless `value` is null, only images with that score by `method` remain.
+ * Groups sorted `images` into sections `{ id, images }`. An id is a topic's id, that id with
+ * `Examples`, a lobe code or `heart`. A `topicId` or `value` of null does not filter.
  */
 export function listSections(images, { organ, topicId, value, method }) {
-  const hasValue = (image, { scale }) =>
-    value === null || SCALES[scale].getValue(image, method) === value;
-  return listTopics(organ, topicId)
-    .flatMap((topic) => {
-      const topicImages = images.filter(
-        (image) => getTopic(image) === topic && hasValue(image, topic),
-      );
-      if (topic.id !== 'lobe') return [{ topic, lobeCode: null, images: topicImages }];
-      return LOBE_CODES.map((lobeCode) => ({
-        topic,
-        lobeCode,
-        images: topicImages.filter((image) => image.trueValues.lobeCode === lobeCode),
-      }));
-    })
-    .filter((section) => section.images.length > 0);
+  const topics = listTopics(organ, topicId);
+  const hasValue = (image) => SCALES[getTopic(image).scale].getValue(image, method) === value;
+  const matchingImages = images.filter(
+    (image) => topics.includes(getTopic(image)) && (value === null || hasValue(image)),
+  );
+  return [...new Set(matchingImages.map(getSectionId))].map((id) => ({
+    id,
+    images: matchingImages.filter((image) => getSectionId(image) === id),
+  }));
 }

@@ -16,6 +16,26 @@ import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
 import { AnswerButtons } from './AnswerButtons';
 import { formatScaleName } from './EarlierResults';
 
+const MINIMUM_IMAGE_SIZE = 160;
+
+/** The largest square that the question and its feedback leave room for. */
+function QuestionImage({ image }) {
+  const { t } = useTranslation();
+  const [sideLength, setSideLength] = useState(MINIMUM_IMAGE_SIZE);
+  const measureStage = ({ nativeEvent: { layout } }) =>
+    setSideLength(Math.min(layout.width, layout.height));
+  return (
+    <View onLayout={measureStage} style={styles.stage}>
+      <ZoomableReferenceImage
+        key={image.id}
+        image={image}
+        label={t('calibration.pictureLabel')}
+        style={[styles.image, { width: sideLength, height: sideLength }]}
+      />
+    </View>
+  );
+}
+
 function Feedback({ round, answer: { image, value, trueValue } }) {
   const { t } = useTranslation();
   const { formatTrueValue, getCaption } = useReferenceText(round.method);
@@ -81,14 +101,7 @@ export const QuestionStep = observer(function QuestionStep({ store, navigation }
           lobe: lobeCode && t(`domain.lobe.${lobeCode}`),
         })}
       </Text>
-      <View style={styles.stage}>
-        <ZoomableReferenceImage
-          key={image.id}
-          image={image}
-          label={t('calibration.pictureLabel')}
-          style={styles.image}
-        />
-      </View>
+      <QuestionImage image={image} />
       {answer && <Feedback round={round} answer={answer} />}
       {isLeaving && (
         <ConfirmDialog
@@ -106,6 +119,6 @@ export const QuestionStep = observer(function QuestionStep({ store, navigation }
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  stage: { alignItems: 'center' },
-  image: { width: '100%', aspectRatio: 1, borderRadius: radius.card },
+  stage: { flexGrow: 1, minHeight: MINIMUM_IMAGE_SIZE, alignItems: 'center' },
+  image: { position: 'absolute', borderRadius: radius.card },
 });

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -62,7 +63,17 @@ export const CatalogueScreen = observer(function CatalogueScreen({ navigation })
     <View style={styles.listHeader}>
       <DownloadProgress />
       <CalibrationCard onPress={() => navigation.navigate(ROUTES.Calibration, { organ })} />
-      <CatalogueFilters filter={filter} onChange={changeFilter} />
+      <View style={styles.toolbar}>
+        <View style={styles.filters}>
+          <CatalogueFilters filter={filter} onChange={changeFilter} />
+        </View>
+        <IconButton
+          icon="book-open-outline"
+          color="primary"
+          label={t('criteria.title')}
+          onPress={openCriteria}
+        />
+      </View>
     </View>
   );
 
@@ -96,5 +107,7 @@ export const CatalogueScreen = observer(function CatalogueScreen({ navigation })
 const styles = StyleSheet.create({
   organs: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   listHeader: { gap: spacing.sm },
+  toolbar: { flexDirection: 'row' },
+  filters: { flex: 1 },
   links: { marginTop: spacing.md },
 });

@@ -4,6 +4,8 @@ import { screenContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { LOBE_CODES } from '../../domain/lungMethods';
+import { getTopic } from '../../domain/referenceTopics';
 import { useReferenceText } from '../../i18n/referenceText';
 import { createStylesHook, radius, sizes, spacing } from '../../styles';
 import { ReferenceImage } from '../shared/ReferenceImage';
@@ -23,10 +25,11 @@ function createRows(sections, columnCount) {
   );
 }
 
-function ImageTile({ image, isScoreFirst, method, onPress }) {
+function ImageTile({ image, method, onPress }) {
   const styles = useStyles();
   const { getLabel, formatScore } = useReferenceText(method);
   const lines = [getLabel(image), formatScore(image)];
+  const isScoreFirst = image.organ !== 'heart' && getTopic(image).scale !== null;
   const [title, subtitle] = isScoreFirst ? lines.reverse() : lines;
   return (
     <Touchable aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
@@ -44,12 +47,12 @@ function ImageTile({ image, isScoreFirst, method, onPress }) {
 function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { topic, lobeCode, images } = section;
+  const { id, images } = section;
   return (
     <>
       {isFirst && (
         <SectionHeading
-          title={lobeCode ? t(`domain.lobe.${lobeCode}`) : t(`catalogue.topic.${topic.id}`)}
+          title={LOBE_CODES.includes(id) ? t(`domain.lobe.${id}`) : t(`catalogue.topic.${id}`)}
           note={t('catalogue.pictureCount', { count: images.length })}
           style={styles.heading}
         />
@@ -60,7 +63,7 @@ function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
             {image && (
               <ImageTile
                 image={image}
-                isScoreFirst={topic.scale !== null}
+
                 method={method}
                 onPress={() => onOpenImage(image.id)}
               />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import { useReferenceText } from '../../i18n/referenceText';
@@ -51,13 +50,14 @@ export const CatalogueImageScreen = observer(function CatalogueImageScreen({ nav
     />
   );
   const footer = images.length > 1 && (
-    <ButtonRow>
+    <View style={styles.pager}>
       <Button
         variant="secondary"
         icon="chevron-left"
         label={t('catalogue.previous')}
         disabled={index === 0}
         onPress={() => showNeighbor(-1)}
+        style={styles.fill}
       />
       <Button
         variant="secondary"
@@ -65,8 +65,9 @@ export const CatalogueImageScreen = observer(function CatalogueImageScreen({ nav
         label={t('catalogue.next')}
         disabled={index === images.length - 1}
         onPress={() => showNeighbor(1)}
+        style={styles.fill}
       />
-    </ButtonRow>
+    </View>
   );
 
   return (
@@ -88,6 +89,7 @@ export const CatalogueImageScreen = observer(function CatalogueImageScreen({ nav
 
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
+  pager: { flexDirection: 'row', gap: spacing.sm },
   stage: { width: '100%', aspectRatio: 1, maxHeight: '60%', backgroundColor: colors.media },
   details: { ...screenContentStyle, gap: spacing.md, paddingTop: spacing.lg },
 }));

@@ -41,7 +41,7 @@ export const ReferenceImage = observer(function ReferenceImage({
       accessible
       role="img"
       aria-label={t('catalogue.placeholder')}
-      style={[styles.frame, styles.placeholder, style]}
+      style={[styles.frame, style, styles.placeholder]}
     >
       <Icon name="image-sync-outline" size={isCompact ? 22 : 32} />
       {!isCompact && (
