@@ -42,7 +42,7 @@ test('the invitation e-mail links to the app with its code', async () => {
 
 for (const [acceptLanguage, expectedSubject] of [
   ['en-GB', 'Test Vet invited you to North Farm on PluckScore'],
-  ['es-MX,en;q=0.5', 'Test Vet te ha invitado a North Farm en PluckScore'],
+  ['es-MX,en;q=0.5', 'Test Vet le ha invitado a North Farm en PluckScore'],
   ['de', 'Test Vet hat Sie in PluckScore zu North Farm eingeladen'],
   ['da', 'Test Vet invited you to North Farm on PluckScore'],
 ]) {

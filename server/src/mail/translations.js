@@ -17,24 +17,24 @@ export const TRANSLATIONS = {
   },
   es: {
     invite: ({ ownerName, farmName, validityDays }) => ({
-      subject: `${ownerName} te ha invitado a ${farmName} en PluckScore`,
-      introduction: `${ownerName} te ha invitado a ver y evaluar los lotes de ${farmName} en la aplicación PluckScore.`,
+      subject: `${ownerName} le ha invitado a ${farmName} en PluckScore`,
+      introduction: `${ownerName} le ha invitado a ver y puntuar los lotes de ${farmName} en la aplicación PluckScore.`,
       action: 'Unirse a la granja',
-      codeInstruction: 'O inicia sesión en la aplicación, abre Granjas e introduce este código:',
-      footer: `El código sirve una sola vez y caduca en ${validityDays} días. Si no esperabas esta invitación, puedes ignorarla.`,
+      codeInstruction: 'O inicie sesión en la aplicación, abra Granjas e introduzca este código:',
+      footer: `El código sirve una sola vez y caduca en ${validityDays} días. Si no esperaba esta invitación, puede ignorarla.`,
     }),
     passwordReset: ({ validityMinutes }) => ({
-      subject: 'Restablece tu contraseña de PluckScore',
-      introduction: 'Alguien ha pedido restablecer la contraseña de tu cuenta de PluckScore.',
+      subject: 'Restablezca su contraseña de PluckScore',
+      introduction: 'Alguien ha pedido restablecer la contraseña de su cuenta de PluckScore.',
       action: 'Elegir una contraseña nueva',
-      codeInstruction: 'O introduce este código en la aplicación:',
-      footer: `El código sirve una sola vez y caduca en ${validityMinutes} minutos. Si no lo has pedido, ignora este correo: tu contraseña no cambiará.`,
+      codeInstruction: 'O introduzca este código en la aplicación:',
+      footer: `El código sirve una sola vez y caduca en ${validityMinutes} minutos. Si no lo ha pedido, ignore este correo: su contraseña no cambiará.`,
     }),
   },
   de: {
     invite: ({ ownerName, farmName, validityDays }) => ({
       subject: `${ownerName} hat Sie in PluckScore zu ${farmName} eingeladen`,
-      introduction: `${ownerName} hat Sie eingeladen, die Partien von ${farmName} in der App PluckScore anzusehen und zu befunden.`,
+      introduction: `${ownerName} hat Sie eingeladen, die Partien von ${farmName} in der App PluckScore anzusehen und zu bewerten.`,
       action: 'Dem Betrieb beitreten',
       codeInstruction:
         'Oder melden Sie sich in der App an, öffnen Sie „Betriebe“ und geben Sie diesen Code ein:',

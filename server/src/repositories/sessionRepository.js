@@ -1,7 +1,8 @@
 import { queryColumn, queryRow, queryRows } from '../database.js';
 
 /** Restores, as drafts, the deleted sessions among `sessionIds` that have a live pig. Resolves to their ids. */
-export function restoreSessionsWithLivePigs(client, { farmId, syncVersion }, sessionIds) {
+export async function restoreSessionsWithLivePigs(client, { farmId, syncVersion }, sessionIds) {
+  if (sessionIds.length === 0) return [];
   return queryColumn(
     client,
     `UPDATE sessions SET deleted = false, status = 'draft', sync_version = $2,

@@ -26,8 +26,11 @@ async function selectRows(database, table, condition, parameters) {
 
 /** Lists the rows with `since < sync_version <= until`, in their wire format. */
 export function listChangedRows(database, table, { farmId, since, until }) {
-  // Neighbouring timestamps share a prefix, which makes the response compress better.
-  const condition = 'farm_id = $1 AND sync_version > $2 AND sync_version <= $3 ORDER BY updated_at';
+  // The order only serves compression. Neighbouring timestamps share a prefix, and reversing every
+  // other table puts the repetitions of more pig ids within gzip's 32 KB window.
+  const direction = SYNCED_TABLES.indexOf(table) % 2 === 0 ? 'ASC' : 'DESC';
+  const condition = `farm_id = $1 AND sync_version > $2 AND sync_version <= $3
+    ORDER BY updated_at ${direction}`;
   return selectRows(database, table, condition, [farmId, since, until]);
 }
 
