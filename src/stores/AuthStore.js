@@ -21,8 +21,6 @@ export class AuthStore {
   credentials = null;
   workspace = null;
   accountStore = null;
-  /** Why the status is 'failed'. */
-  openError = null;
   /** @type {null | 'workKept' | 'accountDeleted' | 'eraseFailed'} The result of the last sign-out. */
   signOutNotice = null;
 
@@ -45,7 +43,6 @@ export class AuthStore {
       credentials: observableRef,
       workspace: observableRef,
       accountStore: observableRef,
-      openError: observableRef,
       signOutNotice: observable,
       user: computed,
       isTokenRejected: computed,
@@ -78,8 +75,8 @@ export class AuthStore {
         const credentials = await Credentials.load(this.#platform.keyValueStorage);
         if (credentials) await this.#open(credentials);
         else this.#setState({ status: 'signedOut' });
-      } catch (openError) {
-        this.#setState({ status: 'failed', openError });
+      } catch (error) {
+        this.#reportOpenFailure(error);
       }
     });
   }
@@ -118,7 +115,12 @@ export class AuthStore {
     return this.#runTransition(() => this.workspace?.close());
   }
 
-  #setState = action((state) => Object.assign(this, { openError: null }, state));
+  #setState = action((state) => Object.assign(this, state));
+
+  #reportOpenFailure(error) {
+    console.error('Opening the cached sign-in or its workspace failed', error);
+    this.#setState({ status: 'failed' });
+  }
 
   /** Transitions run in order, so that a workspace never opens while its files are being erased. */
   #runTransition(transition) {
@@ -144,8 +146,8 @@ export class AuthStore {
         const credentials = new Credentials(this.#platform.keyValueStorage, { token, user });
         await credentials.save();
         await this.#open(credentials);
-      } catch (openError) {
-        this.#setState({ status: 'failed', openError });
+      } catch (error) {
+        this.#reportOpenFailure(error);
       }
     });
   }

@@ -2,7 +2,7 @@ import { pushFarm } from './wireRows';
 
 const NEW_PASSWORD = 'another long password';
 
-export function defineAccountTests({ createClient, registerUser, addMember, getLastCode }) {
+export function defineAccountTests({ createClient, registerUser, addMember, waitForCode }) {
   const login = (email, password) => createClient().api.login({ email, password });
 
   test('registration returns the profile with a default lung method', async () => {
@@ -82,7 +82,7 @@ export function defineAccountTests({ createClient, registerUser, addMember, getL
   test('a reset code sets the password, in any letter case and spacing', async () => {
     const { api, user, email } = await registerUser();
     await api.requestPasswordReset(email);
-    const code = getLastCode(email).toLowerCase().replaceAll('-', ' ');
+    const code = (await waitForCode(email)).toLowerCase().replaceAll('-', ' ');
 
     await api.confirmPasswordReset({ code, password: NEW_PASSWORD });
 
@@ -92,7 +92,7 @@ export function defineAccountTests({ createClient, registerUser, addMember, getL
   test('a reset code works once', async () => {
     const { api, email } = await registerUser();
     await api.requestPasswordReset(email);
-    const body = { code: getLastCode(email), password: NEW_PASSWORD };
+    const body = { code: await waitForCode(email), password: NEW_PASSWORD };
     await api.confirmPasswordReset(body);
 
     await expect(api.confirmPasswordReset(body)).rejects.toMatchObject({

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { createApiClient } from '../../src/api/createApiClient';
 import { createFakeServer, TEST_PASSWORD } from '../fakeServer';
 import { createTestPlatform } from '../support/createTestPlatform';
 import { startRealServer } from '../support/startRealServer';
+
+const MAIL_TIMEOUT_MS = 10_000;
 
 async function startFakeBackend() {
   const server = createFakeServer();
@@ -52,10 +55,20 @@ export function setUpBackend(startBackend) {
     return { ...createClient(token), user, email: user.email, password: TEST_PASSWORD };
   }
 
+  /** The real server sends a reset code after it has responded. */
+  async function waitForCode(email) {
+    const deadline = Date.now() + MAIL_TIMEOUT_MS;
+    while (backend.getLastCode(email) === undefined) {
+      if (Date.now() > deadline) throw new Error(`No code was sent to ${email}`);
+      await setImmediate();
+    }
+    return backend.getLastCode(email);
+  }
+
   async function addMember(owner, farmId) {
     const member = await registerUser({ name: 'Test Member' });
     await owner.api.createInvite(farmId, member.email);
-    await member.api.acceptInvite(backend.getLastCode(member.email));
+    await member.api.acceptInvite(await waitForCode(member.email));
     return member;
   }
 
@@ -63,6 +76,6 @@ export function setUpBackend(startBackend) {
     createClient,
     registerUser,
     addMember,
-    getLastCode: (email) => backend.getLastCode(email),
+    waitForCode,
   };
 }

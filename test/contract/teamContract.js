@@ -1,6 +1,6 @@
 import { buildFarm, pushFarm } from './wireRows';
 
-export function defineTeamTests({ registerUser, addMember, getLastCode }) {
+export function defineTeamTests({ registerUser, addMember, waitForCode }) {
   async function setUpTeam() {
     const farm = await pushFarm(await registerUser());
     return { ...farm, member: await addMember(farm.owner, farm.farmId) };
@@ -10,7 +10,7 @@ export function defineTeamTests({ registerUser, addMember, getLastCode }) {
     const { owner, farmId } = await pushFarm(await registerUser());
     const invitee = await registerUser();
     const invite = await owner.api.createInvite(farmId, invitee.email);
-    return { owner, farmId, invitee, invite, code: getLastCode(invitee.email) };
+    return { owner, farmId, invitee, invite, code: await waitForCode(invitee.email) };
   }
 
   test('an invitation is listed as pending', async () => {
