@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { createStylesHook, radius } from '../styles';
 import { LungDiagram } from './LungDiagram';
 
 const LOGO_LOBES = {
@@ -13,3 +15,24 @@ const LOGO_LOBES = {
 export function Logo({ height, background = 'feature' }) {
   return <LungDiagram lobes={LOGO_LOBES} height={height} background={background} />;
 }
+
+/** The logo on a teal disc that fills its parent, as the picture of an empty state. */
+export function LogoMedallion() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.medallion}>
+      <Logo height={88} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  medallion: {
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.feature,
+    borderRadius: radius.pill,
+  },
+}));

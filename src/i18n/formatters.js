@@ -1,8 +1,11 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { useTranslation } from 'react-i18next';
 import { parseCalendarDate } from '../domain/calendarDate';
 import { LANGUAGES } from './languages';
 
 const MAXIMUM_FRACTION_DIGITS = 2;
+// A date this recent is unambiguous without its year.
+const RECENT_DAY_COUNT = 180;
 
 /** Returns one formatter per number of fraction digits. A value above zero never formats as 0. */
 function createNumberFormatters(locale, { style, scale }) {
@@ -38,7 +41,8 @@ function buildFormatters(language) {
 
   const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
-  const isInCurrentYear = (calendarDate) => calendarDate.startsWith(`${new Date().getFullYear()}-`);
+  const isRecent = (calendarDate) =>
+    differenceInDays(new Date(), parseCalendarDate(calendarDate)) < RECENT_DAY_COUNT;
 
   return {
     formatNumber: (value, fractionDigits = 0) => decimalFormatters[fractionDigits](value),
@@ -46,7 +50,7 @@ function buildFormatters(language) {
     formatDate,
     formatDayAndMonth,
     formatShortDate: (calendarDate) =>
-      isInCurrentYear(calendarDate) ? formatDayAndMonth(calendarDate) : formatDate(calendarDate),
+      isRecent(calendarDate) ? formatDayAndMonth(calendarDate) : formatDate(calendarDate),
     formatWeekday: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatMonth: createDateFormatter({ month: 'short' }),
     formatMonthAndYear: createDateFormatter({ month: 'short', year: 'numeric' }),

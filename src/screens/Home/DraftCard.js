@@ -8,7 +8,7 @@ import { getSessionTitle } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
 import { createStylesHook, radius, spacing } from '../../styles';
 
-export function DraftCard({ session, position }) {
+export function DraftCard({ session, pigNo }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function DraftCard({ session, position }) {
         </Text>
         <Button
           variant="onFeature"
-          label={t('home.continueAtPig', { pigNo: position.pigNo })}
+          label={t('home.continueAtPig', { pigNo })}
           trailingIcon="arrow-right"
           onPress={() => navigation.navigate(ROUTES.Scoring, { sessionId: session.id })}
           style={styles.button}

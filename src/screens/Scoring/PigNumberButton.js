@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -9,6 +9,10 @@ import fieldLimits from '../../domain/fieldLimits.json';
 import { sizes, spacing } from '../../styles';
 import { NumberPadSheet } from './NumberPadSheet';
 import { useScoring } from './ScoringContext';
+
+// Longer numbers need smaller type to fit beside the tools on a narrow screen.
+const LARGEST_SHORT_NUMBER = 99;
+const LARGEST_MEDIUM_NUMBER = 999;
 
 export const PigNumberButton = observer(function PigNumberButton() {
   const { t } = useTranslation();
@@ -24,15 +28,19 @@ export const PigNumberButton = observer(function PigNumberButton() {
         onPress={() => setIsEditing(true)}
         style={styles.button}
       >
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+        <Text
+          variant={pigNo > LARGEST_SHORT_NUMBER ? 'label' : 'heading'}
+          maxFontSizeMultiplier={1}
+        >
           {t('scoring.pig')}
         </Text>
-        <View style={styles.numberRow}>
-          <Text variant="figure" maxFontSizeMultiplier={1}>
-            {pigNo}
-          </Text>
-          {!isLocked && <Icon name="pencil-outline" size={16} />}
-        </View>
+        <Text
+          variant={pigNo > LARGEST_MEDIUM_NUMBER ? 'figureSmall' : 'figure'}
+          maxFontSizeMultiplier={1}
+        >
+          {pigNo}
+        </Text>
+        {!isLocked && <Icon name="pencil-outline" size={15} />}
       </Touchable>
       {isEditing && (
         <NumberPadSheet
@@ -51,6 +59,12 @@ export const PigNumberButton = observer(function PigNumberButton() {
 });
 
 const styles = StyleSheet.create({
-  button: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
-  numberRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: -2 },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.xs,
+    height: sizes.touchTarget,
+    paddingTop: 6,
+  },
 });

@@ -10,6 +10,7 @@ import { FindingRow } from './FindingRow';
 import { OrganPanel } from './OrganPanel';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
+import { useIsCompactHeight } from './useIsCompactHeight';
 import { useScaleNote } from './useScaleNote';
 
 const OtherNoteAction = observer(function OtherNoteAction() {
@@ -45,6 +46,7 @@ export const HeartPanel = observer(function HeartPanel() {
   const { t } = useTranslation();
   const { editor } = useScoring();
   const score = editor.getScore('heart');
+  const isCompact = useIsCompactHeight();
   const hasFinding = score?.severity > 0;
   const severityTitle = t('scoring.severity');
   return (
@@ -78,7 +80,7 @@ export const HeartPanel = observer(function HeartPanel() {
               groupName={severityTitle}
               label={String(severity)}
               caption={t(`domain.heartSeverity.${severity}`)}
-              thumbnailHeight={64}
+              thumbnailHeight={isCompact ? 40 : 96}
               isSelected={score?.severity === severity}
               disabled={editor.isLocked || (severity > 0 && !hasFinding)}
               onSelect={editor.setHeartSeverity}

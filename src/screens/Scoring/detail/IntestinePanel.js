@@ -32,7 +32,7 @@ export const IntestinePanel = observer(function IntestinePanel() {
       groupName={title}
       label={String(grade)}
       caption={t(`scoring.ileitisGrade.${grade}`)}
-      thumbnailHeight={isCompact ? 52 : 112}
+      thumbnailHeight={isCompact ? 52 : 128}
       isSelected={score?.ileitisGrade === grade}
       disabled={editor.isLocked}
       onSelect={selectGrade}

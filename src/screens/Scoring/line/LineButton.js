@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, getSeverityColors, radius, sizes } from '../../../styles';
 import { useScoring } from '../ScoringContext';
 
-const LONGEST_FIGURE_LENGTH = 3;
+const FIGURE_PATTERN = /\d/;
 const LONG_WORD_LENGTH = 9;
 
 /** The target fills its cell; the gap between buttons is drawn inside it. */
@@ -32,7 +32,7 @@ export const LineButton = memo(function LineButton({ button, isActive, disabled 
         ]}
       >
         <Text
-          variant={label.length > LONGEST_FIGURE_LENGTH ? 'badge' : 'figureSmall'}
+          variant={FIGURE_PATTERN.test(label) ? 'figureSmall' : 'badge'}
           color="textSecondary"
           maxFontSizeMultiplier={1}
           style={[isLongWord && styles.longWord, isActive && { color: activeColors.text }]}

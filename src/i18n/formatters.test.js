@@ -1,0 +1,36 @@
+import { createFormatters } from './formatters';
+import { getLanguageForLocale } from './languages';
+
+const english = createFormatters('en');
+
+test('numbers use the decimal mark of the language', () => {
+  expect(createFormatters('de').formatNumber(1234.5, 2)).toBe('1.234,50');
+});
+
+test('a percentage above zero never formats as 0', () => {
+  expect(english.formatPercent(0.004)).toBe('<1%');
+});
+
+test('a number above zero never formats as 0', () => {
+  expect(english.formatNumber(0.004, 2)).toBe('<0.01');
+});
+
+test('zero formats as 0', () => {
+  expect(english.formatPercent(0)).toBe('0%');
+});
+
+test('a calendar date formats as that day', () => {
+  expect(english.formatDate('2027-01-11')).toBe('11 Jan 2027');
+});
+
+test('the short form of an old date includes its year', () => {
+  expect(english.formatShortDate('2020-03-02')).toBe('2 Mar 2020');
+});
+
+test.each([
+  ['de-AT', 'de'],
+  ['es_MX', 'es'],
+  ['da-DK', 'en'],
+])('the locale %s gives the language %s', (locale, expectedLanguage) => {
+  expect(getLanguageForLocale(locale)).toBe(expectedLanguage);
+});
