@@ -3,7 +3,7 @@
  *   | 'invalid' | 'notFound' | 'rateLimited' | 'server'} ApiErrorKind
  */
 
-/** The only error that API calls throw. `status` and `code` are null without a server response. */
+/** A failed API request. `status` and `code` are null without a server response. */
 export class ApiError extends Error {
   /** @param {ApiErrorKind} kind */
   constructor(kind, { status = null, code = null, message, cause } = {}) {

@@ -81,7 +81,7 @@ function createSyncMethods({ requestJson, uploadJpeg, downloadImage }) {
 }
 
 /**
- * Returns one method for each operation of server/openapi.yaml. Every method rejects with an
+ * Returns one method for each operation of server/openapi.yaml. A failed request rejects with an
  * ApiError. `onUnauthorized(token)` is called when the server answers 401 to that token.
  */
 export function createApiClient({

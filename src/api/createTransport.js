@@ -87,25 +87,26 @@ export function createTransport({ platform, getToken, getLanguage, onUnauthorize
     }, signal);
   }
 
-  /** `filePath` appears only once it holds a complete image. */
-  function downloadImage(urlPath, filePath, { signal } = {}) {
-    const partialPath = `${filePath}.${platform.createUuid()}.partial`;
+  function downloadToFile(urlPath, path, signal) {
     return send(async (headers) => {
-      try {
-        const { status, contentType } = await transfers.downloadFile({
-          url: `${apiUrl}${urlPath}`,
-          path: partialPath,
-          headers,
-          signal,
-        });
-        if (status !== 200 || !contentType?.startsWith('image/')) {
-          throw classifyDownloadFailure(status, contentType);
-        }
-        await files.move(partialPath, filePath);
-      } finally {
-        await files.remove(partialPath);
+      const url = `${apiUrl}${urlPath}`;
+      const { status, contentType } = await transfers.downloadFile({ url, path, headers, signal });
+      if (status !== 200 || !contentType?.startsWith('image/')) {
+        throw classifyDownloadFailure(status, contentType);
       }
     }, signal);
+  }
+
+  /** `filePath` appears only once it holds a complete image. */
+  async function downloadImage(urlPath, filePath, { signal } = {}) {
+    // The system clears the cache directory, so a killed download leaves nothing for good.
+    const partialPath = `${files.getCacheDirectory()}/${platform.createUuid()}.partial`;
+    try {
+      await downloadToFile(urlPath, partialPath, signal);
+      await files.move(partialPath, filePath);
+    } finally {
+      await files.remove(partialPath);
+    }
   }
 
   return { requestJson, uploadJpeg, downloadImage };

@@ -97,7 +97,7 @@ export class AuthStore {
     await this.#accept(await this.#anonymousApi.confirmPasswordReset({ code, password }));
   }
 
-  /** Keeps the user's data on the phone if any of it is not on the server, and erases it otherwise. */
+  /** Erases the user's data from the phone only if all of it is known to be on the server. */
   signOut() {
     return this.#runTransition(() => this.#signOutAndClose('signedOut'));
   }
@@ -170,7 +170,8 @@ export class AuthStore {
       await Credentials.removeStored(this.#platform.keyValueStorage);
       return this.#setState({ status });
     }
-    const keepsData = await hasPendingWork(workspace);
+    // A restore from backup rejects every token, and this phone may then hold the only copy of a row.
+    const keepsData = this.isTokenRejected || (await hasPendingWork(workspace));
     await this.#close({ status, keepsData, signOutNotice: keepsData ? 'workKept' : null });
     // Sign-out must work offline. A token that is not revoked here is no longer stored, and expires.
     workspace.api.logout().catch(() => {});

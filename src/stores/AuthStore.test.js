@@ -122,6 +122,16 @@ describe('a rejected token', () => {
     expect(authStore.isTokenRejected).toBe(false);
   });
 
+  test('makes sign-out keep synced data, which a restored server may have lost', async () => {
+    const { server, platform, authStore } = await setUpSignedIn();
+    server.rotateEpoch();
+    await authStore.workspace.syncStore.syncNow();
+
+    await authStore.signOut();
+
+    expect(platform.controls.listDatabases()).toHaveLength(1);
+  });
+
   test('lets another user sign in without seeing the waiting work', async () => {
     const context = await setUpPendingWork();
     await rejectToken(context);

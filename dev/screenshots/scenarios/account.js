@@ -1,3 +1,5 @@
+import { startSession } from '../../automation/scoringSteps';
+
 const openSettings = (device) => device.tap('common.tabs.Settings');
 
 async function openSettingsRow(device, name) {
@@ -5,13 +7,11 @@ async function openSettingsRow(device, name) {
   await device.tap(name);
 }
 
-async function createUnsentFarm(device) {
+async function scorePigOffline(device) {
   await device.setAirplaneMode(true);
-  await device.tap('common.tabs.Farms');
-  await device.tap('farms.list.newFarm');
-  await device.fill('farms.form.name', 'Mill Lane');
-  await device.tap('common.save');
-  await device.restart();
+  await startSession(device);
+  await device.tap('scoring.allNormalNext');
+  await device.tap('common.back');
 }
 
 const signedOutScenarios = {
@@ -90,7 +90,7 @@ export const scenarios = {
   unsentWork: {
     account: 'new',
     async run(device, { capture, users }) {
-      await createUnsentFarm(device);
+      await scorePigOffline(device);
       await openSettingsRow(device, 'settings.signOut.action');
       await capture('signOut');
       await device.tap('common.cancel');

@@ -15,12 +15,12 @@ export function ChangePasswordScreen({ navigation }) {
   async function changePassword(values) {
     await authStore.accountStore.changePassword(values);
     showToast(t('account.changePassword.done'));
-    navigation.goBack();
   }
 
   const form = useApiForm({
     defaultValues: { currentPassword: '', newPassword: '' },
     onSubmit: changePassword,
+    onSuccess: () => navigation.goBack(),
     fieldsByErrorCode: { wrong_password: 'currentPassword' },
   });
 

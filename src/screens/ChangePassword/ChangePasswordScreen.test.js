@@ -29,3 +29,17 @@ test('a wrong current password is reported and does not end the sign-in', async 
   expect(await screen.findByText('This password is wrong.')).toBeOnTheScreen();
   expect(rootStore.authStore.isTokenRejected).toBe(false);
 });
+
+test('a slow response does not close the screen that the user has opened since', async () => {
+  const { server, account } = await renderApp();
+  const { arrival, release } = server.delayResponse('changePassword');
+  await changePassword(account.password);
+  await arrival;
+  await press('Back');
+  await press(/^Test Vet 1/);
+
+  release();
+
+  await screen.findByText('Password changed');
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+});

@@ -23,6 +23,7 @@ export function ProfileScreen({ navigation }) {
   const form = useApiForm({
     defaultValues: { name, organisation, email, password: '' },
     onSubmit: (values) => saveProfile(values),
+    onSuccess: () => navigation.goBack(),
     fieldsByErrorCode: { email_taken: 'email', wrong_password: 'password' },
   });
   const isEmailChanged = !isSameEmail(useWatch({ control: form.control, name: 'email' }), email);
@@ -36,7 +37,6 @@ export function ProfileScreen({ navigation }) {
     });
     showToast(t('account.profile.done'));
     disableGuard();
-    navigation.goBack();
   }
 
   return (

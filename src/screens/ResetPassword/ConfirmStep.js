@@ -7,6 +7,7 @@ import { useToast } from '../../components/Toast';
 import fieldLimits from '../../domain/fieldLimits.json';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
+import { useWorkspace } from '../hooks/useWorkspace';
 import { NewPasswordField } from '../shared/accountFields';
 import { ApiFormScreen } from '../shared/ApiFormScreen';
 
@@ -15,18 +16,18 @@ export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { authStore } = useRootStore();
+  const workspace = useWorkspace();
 
   async function resetPassword(values) {
-    const previousUserId = authStore.user?.id;
     await authStore.resetPassword(values);
     showToast(t('account.changePassword.done'));
-    // Any other user gets a new navigator, which starts on Home.
-    if (previousUserId && authStore.user?.id === previousUserId) navigation.popToTop();
   }
 
   const form = useApiForm({
     defaultValues: { code: initialCode, password: '' },
     onSubmit: resetPassword,
+    // A user who was not signed in gets a new navigator, which starts on Home.
+    onSuccess: () => workspace && authStore.workspace === workspace && navigation.popToTop(),
     fieldsByErrorCode: { invalid_code: 'code' },
   });
   const isCodeExpected = initialCode === '';

@@ -10,12 +10,11 @@ export function RequestStep({ initialEmail, onContinue }) {
   const { t } = useTranslation();
   const { authStore } = useRootStore();
 
-  async function requestCode({ email }) {
-    await authStore.requestPasswordReset(email);
-    onContinue(email.trim());
-  }
-
-  const form = useApiForm({ defaultValues: { email: initialEmail }, onSubmit: requestCode });
+  const form = useApiForm({
+    defaultValues: { email: initialEmail },
+    onSubmit: ({ email }) => authStore.requestPasswordReset(email),
+    onSuccess: ({ email }) => onContinue(email.trim()),
+  });
 
   return (
     <ApiFormScreen

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createFarm } from '../../../test/support/factories';
 import { press, selectOption } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
@@ -92,9 +92,9 @@ describe('sign-out', () => {
   test('returns to Sign in after a confirmation', async () => {
     await openSettings();
     await press('Sign out');
-    await screen.findByText('Sign out?');
+    const dialog = within(await screen.findByLabelText('Sign out?'));
 
-    await press('Sign out');
+    fireEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
@@ -113,6 +113,6 @@ describe('sign-out', () => {
 
     await press('Sign out anyway');
 
-    expect(await screen.findByText(/^Your unsent work stays on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your work stays on this phone/)).toBeOnTheScreen();
   });
 });

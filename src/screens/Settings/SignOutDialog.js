@@ -5,7 +5,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
 
-function getDialogTexts(t, pendingCount) {
+function getDialogTexts(t, pendingCount, isTokenRejected) {
   return pendingCount > 0
     ? {
         title: t('settings.signOut.unsentTitle'),
@@ -14,7 +14,9 @@ function getDialogTexts(t, pendingCount) {
       }
     : {
         title: t('settings.signOut.title'),
-        message: t('settings.signOut.message'),
+        message: isTokenRejected
+          ? t('settings.signOut.unconfirmedMessage')
+          : t('settings.signOut.message'),
         confirmLabel: t('settings.signOut.action'),
       };
 }
@@ -26,7 +28,7 @@ export const SignOutDialog = observer(function SignOutDialog({ onCancel }) {
   const signOut = useAsyncAction(() => authStore.signOut());
   return (
     <ConfirmDialog
-      {...getDialogTexts(t, pendingCount)}
+      {...getDialogTexts(t, pendingCount, authStore.isTokenRejected)}
       isDestructive={pendingCount > 0}
       isLoading={signOut.isRunning}
       errorMessage={signOut.errorMessage}

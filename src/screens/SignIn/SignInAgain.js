@@ -24,13 +24,13 @@ export const SignInAgain = observer(function SignInAgain() {
   async function signIn(values) {
     await authStore.signIn(values);
     showToast(t('account.signInAgain.done'));
-    // Another user gets a new navigator, which starts on Home.
-    if (authStore.user?.id === userId) navigation.goBack();
   }
 
   const form = useApiForm({
     defaultValues: { email, password: '' },
     onSubmit: signIn,
+    // Another user gets a new navigator, which starts on Home.
+    onSuccess: () => authStore.user?.id === userId && navigation.goBack(),
     fieldsByErrorCode: SIGN_IN_FIELDS_BY_ERROR_CODE,
   });
   const isOtherAccount = !isSameEmail(useWatch({ control: form.control, name: 'email' }), email);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -6,14 +7,17 @@ import { useAsyncAction } from './useAsyncAction';
 /**
  * A form whose `onSubmit(values)` calls the server. An API error whose code is a key of
  * `fieldsByErrorCode` appears beside that field; any other failure becomes `errorMessage`.
+ * `onSuccess(values)` is for navigation, and is skipped if the user has left the screen meanwhile.
  */
-export function useApiForm({ defaultValues, onSubmit, fieldsByErrorCode = {} }) {
+export function useApiForm({ defaultValues, onSubmit, onSuccess, fieldsByErrorCode = {} }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useForm({ defaultValues });
 
   const submission = useAsyncAction(async (values) => {
     try {
       await onSubmit(values);
+      if (navigation.isFocused()) onSuccess?.(values);
     } catch (error) {
       const name = fieldsByErrorCode[error.code];
       if (name === undefined) throw error;

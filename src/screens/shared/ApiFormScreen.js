@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { spacing } from '../../styles';
 import { useRootStore } from '../hooks/useRootStore';
 
 /**
@@ -36,8 +38,16 @@ export const ApiFormScreen = observer(function ApiFormScreen({
   );
   return (
     <Screen header={<AppBar title={title} onBack={navigation.goBack} />} footer={footer}>
-      {Boolean(introduction) && <Text color="textSecondary">{introduction}</Text>}
+      {Boolean(introduction) && (
+        <Text color="textSecondary" style={styles.introduction}>
+          {introduction}
+        </Text>
+      )}
       {children}
     </Screen>
   );
+});
+
+const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.sm },
 });
