@@ -48,7 +48,12 @@ export function createFarmPurgeStatements(idQuery, parameters = []) {
 /** Removes the deleted rows that the server knows about. */
 export function createTombstonePurgeStatements() {
   const isAcceptedTombstone = 'deleted = 1 AND isPending = 0';
-  const hasPigs = 'EXISTS (SELECT 1 FROM PigRecord WHERE sessionId = Session.id)';
+  // The server restores a deleted session when it receives a pig for it, and keeps a conclusion
+  // that arrives after the deletion. So such a session waits for its unsent rows, and its
+  // conclusion is removed only by a tombstone of its own.
+  const sessionIds = `SELECT id FROM Session WHERE ${isAcceptedTombstone}
+    AND NOT EXISTS (SELECT 1 FROM PigRecord WHERE sessionId = Session.id)
+    AND NOT EXISTS (SELECT 1 FROM SessionConclusion WHERE sessionId = Session.id AND +isPending = 1)`;
   return [
     ...[...Object.values(SCORE_TABLES), TABLES.SessionConclusion].map(({ name }) => [
       `DELETE FROM ${name} WHERE ${isAcceptedTombstone}`,
@@ -56,10 +61,8 @@ export function createTombstonePurgeStatements() {
     ]),
     ...createPhotoPurgeStatements(`SELECT id FROM Photo WHERE ${isAcceptedTombstone}`),
     ...createPigPurgeStatements(`SELECT id FROM PigRecord WHERE ${isAcceptedTombstone}`),
-    // A deleted session that still has a pig is restored once the server receives that pig.
-    ...createSessionPurgeStatements(
-      `SELECT id FROM Session WHERE ${isAcceptedTombstone} AND NOT ${hasPigs}`,
-    ),
+    [`DELETE FROM ScoringPosition WHERE sessionId IN (${sessionIds})`, []],
+    [`DELETE FROM Session WHERE id IN (${sessionIds})`, []],
   ];
 }
 

@@ -113,9 +113,10 @@ export class SyncStore {
     return sumCounts(await this.#statusRepository.countPendingRecords());
   }
 
+  /** Puts a failed photo back in the upload queue, and resolves without waiting for the upload. */
   async retryPhoto(photoId) {
     await createPhotoFileRepository(this.#workspace).resetFailures(photoId);
-    await this.syncNow();
+    this.syncNow();
   }
 
   downloadPhoto(photo) {

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+import { ROUTES } from '../../navigation/routes';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { Section } from './Section';
+import { TruncatedRows } from './TruncatedRows';
+
+function DiscardFarmDialog({ farm, onCancel }) {
+  const { t } = useTranslation();
+  const { syncStore } = useWorkspace();
+  const discard = useAsyncAction(() => syncStore.discardLostFarm(farm.id));
+  const pigCount = farm.sessions.reduce((sum, session) => sum + session.pigCount, 0);
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('sync.lostFarm.discardTitle', { farm: farm.name })}
+      message={t('sync.lostFarm.discardMessage', {
+        count: farm.sessions.length,
+        pigs: t('domain.pigCount', { count: pigCount }),
+      })}
+      confirmLabel={t('sync.lostFarm.confirmDiscard')}
+      isLoading={discard.isRunning}
+      errorMessage={discard.errorMessage}
+      onConfirm={discard.run}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** The unsent sessions of a farm that the user can no longer access. */
+export function LostFarm({ farm }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sessionIds = farm.sessions.map(({ id }) => id);
+  return (
+    <Section title={t('sync.lostFarm.title', { farm: farm.name })}>
+      <Text variant="bodySmall" color="textSecondary">
+        {t(`sync.lostFarm.reason.${farm.accessStatus}`)}
+      </Text>
+      <TruncatedRows
+        items={farm.sessions}
+        renderRow={({ id, batchId, date, pigCount }) => (
+          <ListRow
+            key={id}
+            title={batchId}
+            subtitle={`${formatShortDate(date)} · ${t('domain.pigCount', { count: pigCount })}`}
+            onPress={() => navigation.navigate(ROUTES.SessionDetail, { sessionId: id })}
+          />
+        )}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="tray-arrow-up"
+          label={t('sync.lostFarm.export')}
+          onPress={() => navigation.navigate(ROUTES.Export, { sessionIds })}
+        />
+        <Button
+          variant="dangerSecondary"
+          icon="trash-can-outline"
+          label={t('common.discard')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ButtonRow>
+      {isConfirming && <DiscardFarmDialog farm={farm} onCancel={() => setIsConfirming(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { TONES } from '../../components/tones';
+import { useFormatters } from '../../i18n/formatters';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { radius, spacing, useTheme } from '../../styles';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+const APPEARANCES = {
+  synced: { icon: 'cloud-check-outline', tone: 'primary' },
+  syncing: { icon: 'cloud-sync-outline', tone: 'primary' },
+  waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
+  offline: { icon: 'cloud-off-outline', tone: 'neutral' },
+  offlineWaiting: { icon: 'cloud-off-outline', tone: 'warning' },
+  signedOut: { icon: 'cloud-lock-outline', tone: 'warning' },
+  failed: { icon: 'cloud-alert-outline', tone: 'danger' },
+  problems: { icon: 'cloud-alert-outline', tone: 'danger' },
+};
+
+function getStateName({ syncStore, connectivityStore, isAuthorized }) {
+  const { status, lastError, hasProblems, pendingCount } = syncStore;
+  const isOffline = !connectivityStore.isOnline || lastError?.kind === 'offline';
+  if (!isAuthorized()) return 'signedOut';
+  if (status === 'syncing') return 'syncing';
+  if (lastError && !isOffline) return 'failed';
+  if (hasProblems) return 'problems';
+  if (isOffline) return pendingCount > 0 ? 'offlineWaiting' : 'offline';
+  return status;
+}
+
+export const StatusCard = observer(function StatusCard() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDateTime } = useFormatters();
+  const workspace = useWorkspace();
+  const { lastError, lastSuccessAt } = workspace.syncStore;
+  const stateName = getStateName(workspace);
+  const { icon, tone } = APPEARANCES[stateName];
+  const isServerUnreachable = workspace.connectivityStore.isOnline && lastError?.kind === 'offline';
+
+  return (
+    <Card>
+      <View accessible aria-live="polite" style={styles.summary}>
+        <View style={[styles.icon, { backgroundColor: colors[TONES[tone].background] }]}>
+          <Icon name={icon} size={36} color={TONES[tone].content} />
+        </View>
+        <Text variant="heading" align="center">
+          {t(`sync.state.${stateName}.title`)}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t(`sync.state.${stateName}.message`)}
+        </Text>
+      </View>
+      {stateName === 'failed' && <Banner tone="danger" message={getErrorMessage(t, lastError)} />}
+      {isServerUnreachable && <Banner icon="wifi-alert" message={t('sync.portalHint')} />}
+      <Text variant="label" align="center">
+        {lastSuccessAt
+          ? t('sync.lastSuccess', { time: formatDateTime(lastSuccessAt) })
+          : t('sync.neverSynced')}
+      </Text>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.xs },
+  icon: { marginVertical: spacing.sm, padding: spacing.lg, borderRadius: radius.pill },
+});
