@@ -89,6 +89,12 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: ITERATOR_HELPER_CALL, message: 'Hermes has no iterator helpers.' },
+        {
+          selector:
+            "ClassBody:has(PrivateIdentifier) CallExpression[callee.name='makeAutoObservable']",
+          message:
+            'Babel compiles #private members to properties that it cannot annotate. Use makeObservable.',
+        },
       ],
     },
   },

@@ -1,4 +1,5 @@
 import { ORGANS } from '../../src/domain/organs';
+import { REPEATED_ADVANCE_MS } from '../../src/stores/scoring/PigNavigator';
 
 /** Starts a session from Home, on a farm that is created with it unless it exists. */
 export async function startSession(
@@ -33,4 +34,12 @@ export async function scoreLobes(device, values) {
     await device.tap(`domain.lobe.${lobeCode}`);
     await tapScore(device, `domain.lobe.${lobeCode}`, value);
   }
+}
+
+/** Taps "All normal, next" or "Rest normal, next", like a vet, slower than a repeated tap. */
+export async function advancePig(device) {
+  const labels = ['scoring.allNormalNext', 'scoring.restNormalNext'].map((key) =>
+    device.translate(key),
+  );
+  await device.getControl(new RegExp(labels.join('|'))).click({ delay: REPEATED_ADVANCE_MS });
 }

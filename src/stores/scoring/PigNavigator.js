@@ -6,7 +6,8 @@ import {
   revertPigEdit,
 } from '../../domain/pigs';
 
-const REPEATED_ADVANCE_MS = 300;
+/** A second advance within this time is a bounce of the glove, and is ignored. */
+export const REPEATED_ADVANCE_MS = 300;
 
 /** Moves between the pigs of a session: next, previous and Undo. */
 export class PigNavigator {
