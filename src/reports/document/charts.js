@@ -29,7 +29,7 @@ function renderLine(path, stroke, width = 1) {
 export function renderDistributionChart({ bins }, size, { formatNumber }) {
   const { bars, baselineY } = layoutDistributionChart({ bins, ...size, labelHeight: LABEL_HEIGHT });
   const renderBar = ({ path, severity, centerX: x, y, count, label }) => {
-    const fill = severity === 0 ? colors.divider : getSeverityColors(severity).fill;
+    const fill = severity === 0 ? colors.outline : getSeverityColors(severity).fill;
     return [
       path && html`<path d="${path}" fill="${fill}" />`,
       renderLabel(formatNumber(count), { x, y: y - 4, size: 10.5, weight: 700, fill: colors.text }),
