@@ -133,6 +133,42 @@ export function defineSyncTests({ registerUser }) {
     ]);
   });
 
+  describe('the conclusion of a deleted session', () => {
+    async function setUpConclusion() {
+      const { push, pull, session, pig } = await pushFarm(owner);
+      const conclusion = {
+        sessionId: session.id,
+        text: 'Deworm',
+        updatedAt: LATER,
+        deleted: false,
+      };
+      return {
+        pushConclusion: () => push({ SessionConclusion: [conclusion] }),
+        deleteSession: () =>
+          push({ Session: [toTombstone(session)], PigRecord: [toTombstone(pig)] }),
+        pullConclusions: async () => (await pull()).tables.SessionConclusion,
+      };
+    }
+
+    test('is deleted with it', async () => {
+      const { pushConclusion, deleteSession, pullConclusions } = await setUpConclusion();
+
+      await pushConclusion();
+      await deleteSession();
+
+      expect(await pullConclusions()).toMatchObject([{ deleted: true }]);
+    });
+
+    test('is kept if it arrives after the deletion', async () => {
+      const { pushConclusion, deleteSession, pullConclusions } = await setUpConclusion();
+
+      await deleteSession();
+      await pushConclusion();
+
+      expect(await pullConclusions()).toMatchObject([{ text: 'Deworm', deleted: false }]);
+    });
+  });
+
   test.each([
     ['timestamp_in_future', { updatedAt: '2999-01-01T00:00:00.000Z' }],
     ['parent_missing', { sessionId: randomUUID() }],

@@ -95,10 +95,10 @@ class Push {
     this.hasServerChanges = true;
   }
 
-  deleteOrphans(table) {
+  deleteOrphans(table, isCascading = () => true) {
     this.state
       .listLiveRows(table, this.farmId)
-      .filter((row) => this.getParent(table, row).row.deleted)
+      .filter((row) => this.getParent(table, row).row.deleted && isCascading(row))
       .forEach((row) => this.overwriteRow(table, row, true));
   }
 
@@ -108,7 +108,10 @@ class Push {
       const session = this.getParent('PigRecord', pig).row;
       if (session.deleted) this.overwriteRow('Session', session, false, { status: 'draft' });
     }
-    this.deleteOrphans('SessionConclusion');
+    // A conclusion that arrives after the deletion is kept, since a later pig can restore its session.
+    this.deleteOrphans('SessionConclusion', (row) =>
+      this.writtenRecords.has(this.getRecord('Session', row.sessionId)),
+    );
   }
 
   applyRow(table, row) {

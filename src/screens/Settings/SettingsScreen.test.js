@@ -71,6 +71,16 @@ test('"Sync now" says why it failed', async () => {
   expect(await screen.findByText(/^The server has a problem/)).toBeOnTheScreen();
 });
 
+test('"Sync now" leads to a new sign-in once the server has rejected the token', async () => {
+  const app = await openSettings({ isAirplaneMode: true });
+  app.server.revokeTokens(app.account.user.id);
+  await app.setAirplaneMode(false);
+
+  await press(/^Sync now, You were signed out/);
+
+  expect(await screen.findByRole('heading', { name: 'Sign in again' })).toBeOnTheScreen();
+});
+
 test.each([
   ['User guide', HELP_URL],
   ['Scoring criteria', `${HELP_URL}#scoring-criteria`],

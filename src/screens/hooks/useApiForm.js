@@ -25,7 +25,10 @@ export function useApiForm({ defaultValues, onSubmit, onSuccess, fieldsByErrorCo
       form.setError(name, fieldError, { shouldFocus: true });
     }
   });
-  const submit = () => form.handleSubmit(submission.run)();
+
+  function submit() {
+    form.handleSubmit(submission.run)();
+  }
 
   /** Returns props for the field `name`, whose return key moves to `nextName` or else submits. */
   function getFieldProps(name, nextName) {
