@@ -1,8 +1,10 @@
+import { startSession } from '../../automation/scoringSteps';
+
 const UPLOAD_ATTEMPT_COUNT = 6;
 const PHOTO_REQUESTS = '**/api/photos/*';
 
 async function openCamera(device) {
-  await device.tap('home.continueAtPig', { pigNo: 37 });
+  await startSession(device);
   await device.tap('scoring.photo');
   await device.getControl('photos.takePhoto').waitFor();
 }
