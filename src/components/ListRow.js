@@ -5,9 +5,19 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `onPress` the row is a button, and ends in a chevron unless `trailing` is given. */
-export function ListRow({ title, subtitle, value, icon, leading, trailing, isDanger, onPress }) {
+export function ListRow({
+  title,
+  subtitle,
+  email,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDanger,
+  onPress,
+}) {
   const Container = onPress ? Touchable : View;
-  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  const label = [title, subtitle, email, value].filter(Boolean).join(', ');
   return (
     <Container {...(onPress && { onPress, 'aria-label': label })} style={styles.row}>
       {leading}
@@ -19,6 +29,11 @@ export function ListRow({ title, subtitle, value, icon, leading, trailing, isDan
         {Boolean(subtitle) && (
           <Text variant="secondary" color="textSecondary">
             {subtitle}
+          </Text>
+        )}
+        {Boolean(email) && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {email}
           </Text>
         )}
       </View>

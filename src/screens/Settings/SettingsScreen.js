@@ -30,7 +30,8 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={[organisation, email].filter(Boolean).join('\n')}
+          subtitle={organisation}
+          email={email}
           onPress={createRouteOpener(ROUTES.Profile)}
         />
       </RowGroup>

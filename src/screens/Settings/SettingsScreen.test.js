@@ -15,7 +15,7 @@ test('the profile row shows the name, organisation and address', async () => {
   const { account } = await openSettings();
 
   expect(
-    screen.getByRole('button', { name: `Test Vet 1, Test Practice ${account.email}` }),
+    screen.getByRole('button', { name: `Test Vet 1, Test Practice, ${account.email}` }),
   ).toBeOnTheScreen();
 });
 
