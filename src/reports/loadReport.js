@@ -1,5 +1,6 @@
 import { subYears } from 'date-fns/subYears';
 import { parseCalendarDate, toCalendarDate } from '../domain/calendarDate';
+import { findLungMethod } from '../domain/comparison';
 import { LUNG_METHODS } from '../domain/lungMethods';
 import { MAIN_FIGURES, METRICS } from '../domain/metrics';
 import { buildTrend } from '../domain/trend';
@@ -37,15 +38,14 @@ function listKeyFigures({ organ, lungMethod, metrics }) {
   });
 }
 
-async function extendSection({ statisticsRepository }, { section, context, trendSessions }) {
-  const { organ, lungMethod } = section;
-  const metricId = MAIN_FIGURES[organ].prevalenceId;
-  const entries = await statisticsRepository.listMetricEntries(trendSessions, metricId);
-  return {
-    ...section,
-    keyFigures: listKeyFigures(section),
-    trend: { metricId, ...buildTrend({ entries, context, lungMethod }) },
-  };
+async function extendSection({ statisticsRepository }, { section, results, trendSessions }) {
+  const metricId = MAIN_FIGURES[section.organ].prevalenceId;
+  const trend = buildTrend({
+    entries: await statisticsRepository.listMetricEntries(trendSessions, metricId),
+    context: results.session.context,
+    lungMethod: section.lungMethod ?? findLungMethod([results]),
+  });
+  return { ...section, keyFigures: listKeyFigures(section), trend: { metricId, ...trend } };
 }
 
 /**
@@ -66,7 +66,7 @@ export async function loadReport(workspace, sessionId) {
   ]);
   const sections = await Promise.all(
     results.sections.map((section) =>
-      extendSection(workspace, { section, context: session.context, trendSessions }),
+      extendSection(workspace, { section, results, trendSessions }),
     ),
   );
   return { ...results, sections, farm, assessor, photos };

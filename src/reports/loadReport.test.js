@@ -54,6 +54,18 @@ test('plots the 12 months up to the session', async () => {
   expect(trend.points.map(({ session }) => session.date)).toEqual(['2025-03-02', '2026-03-02']);
 });
 
+test('leaves another lung method out of every organ’s trend, as the dashboard does', async () => {
+  const percentBatch = { lungMethod: 'LOBE_PERCENT', date: '2026-01-12' };
+  await createBatch(workspace, { farmId, pigCount: 1, ...percentBatch });
+  const { sessionId } = await createBatch(workspace, { farmId, pigCount: 1 });
+
+  const { sections } = await loadReport(workspace, sessionId);
+
+  expect(sections.map(({ trend }) => trend.exclusions)).toEqual(
+    Array(4).fill([{ reason: 'differentMethod', count: 1 }]),
+  );
+});
+
 test('has the figures of the session summary', async () => {
   await createBatch(workspace, { farmId, date: '2026-01-12', pigCount: 50, seed: 7 });
   const { sessionId } = await createBatch(workspace, { farmId, pigCount: 60 });

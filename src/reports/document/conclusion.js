@@ -12,7 +12,7 @@ function renderLobeMaps(sections, text) {
   const width = isSingle ? SINGLE_LOBE_MAP_WIDTH : PAIRED_LOBE_MAP_WIDTH;
   const renderFigure = ({ metrics, lungMethod }) =>
     html`<figure class="unbroken" style="width: ${width}px">
-      <h3>${t('results.summary.lobeMap')}</h3>
+      <h3>${t('report.lobeMap')}</h3>
       <p class="muted small">
         ${isSingle ? t('report.lobeMapView') : t(`domain.lungMethod.${lungMethod}`)}
       </p>

@@ -45,8 +45,7 @@ export const ExportScreen = observer(function ExportScreenView({ navigation, rou
           ) : (
             <SessionChecklist
               store={store}
-              sessions={sessions}
-              matchingSessions={matchingSessions}
+              sessions={matchingSessions}
               selectedCount={selectedSessions.length}
             />
           )

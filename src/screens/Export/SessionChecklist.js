@@ -33,10 +33,10 @@ const SessionCheckbox = observer(function SessionCheckboxView({ store, session, 
   );
 });
 
-export function SessionChecklist({ store, sessions, matchingSessions, selectedCount }) {
+export function SessionChecklist({ store, sessions, selectedCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = matchingSessions.length;
+  const count = sessions.length;
   const isAllSelected = selectedCount === count;
 
   const header = (
@@ -44,13 +44,13 @@ export function SessionChecklist({ store, sessions, matchingSessions, selectedCo
       <SectionHeading title={t('export.formatLabel')} />
       <FormatPicker store={store} />
       <SectionHeading title={t('export.sessions')} style={styles.sessionsHeading} />
-      <ExportFilters store={store} sessions={sessions} />
+      <ExportFilters store={store} />
       {count > 0 && (
         <ChoiceRow
           title={t('export.selectAll')}
           note={t('export.selectedOfTotal', { selectedCount, totalCount: count })}
           isChecked={isAllSelected}
-          onPress={() => store.setSelected(matchingSessions, !isAllSelected)}
+          onPress={() => store.setSelected(sessions, !isAllSelected)}
           style={[styles.row, styles.firstRow]}
         />
       )}
@@ -59,7 +59,7 @@ export function SessionChecklist({ store, sessions, matchingSessions, selectedCo
 
   return (
     <FlatList
-      data={matchingSessions}
+      data={sessions}
       renderItem={({ item, index }) => (
         <SessionCheckbox store={store} session={item} isLast={index === count - 1} />
       )}

@@ -39,7 +39,7 @@ test('shows the organisation and the assessor', async () => {
 test('warns that a draft is marked in the PDF', async () => {
   await openReport({ status: 'draft' });
 
-  expect(screen.getByText(/^This session is a draft/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The PDF will be marked as a draft/)).toBeOnTheScreen();
 });
 
 test('"Save PDF" saves the file and confirms it', async () => {
