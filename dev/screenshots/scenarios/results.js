@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { startSession } from '../../automation/scoringSteps';
 import { DEMO_FARMS } from '../../demo/demoFarms';
 import { generateSessionRows } from '../../demo/generateSessionRows';
 import { planSessions } from '../../demo/planSessions';
 import { createRandom } from '../../demo/random';
 
 const RANDOM_SEED = 5;
+const UPLOAD_ATTEMPT_COUNT = 6;
 const SESSIONS_PER_PUSH = 10;
 const [DEMO_FARM] = DEMO_FARMS;
 
@@ -61,6 +63,15 @@ async function openCompletedSession(device) {
   await device.tap('results.trend.open', { batchId: 'B-2409' });
 }
 
+/** Each reconnection starts a sync, and with it one more attempt. */
+async function exhaustUploadAttempts(device) {
+  for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT; attempt += 1) {
+    await device.setAirplaneMode(true);
+    await device.setAirplaneMode(false);
+    await device.waitUntilIdle();
+  }
+}
+
 const openPigs = (device) => device.tap(/^(Pigs|Cerdos|Schweine) \(/);
 
 export const scenarios = {
@@ -111,6 +122,24 @@ export const scenarios = {
       await capture('dashboard');
       await device.tap('common.tabs.Home');
       await device.tap(/B-2417/);
+    },
+  },
+  'detail-failed-photo': {
+    account: 'new',
+    async run(device, { page, capture }) {
+      await page.route('**/api/photos/*', (route) => route.fulfill({ status: 500 }));
+      await startSession(device);
+      for (const name of [
+        'scoring.photo',
+        'photos.takePhoto',
+        'photos.usePhoto',
+        'scoring.finish',
+      ]) {
+        await device.tap(name);
+      }
+      await exhaustUploadAttempts(device);
+      await capture('summary');
+      await device.tap('results.detail.showPigs');
     },
   },
   dashboard: { isFullHeight: true, run: openDashboard },

@@ -1,47 +1,58 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { useResultText } from '../../i18n/resultText';
-import {
-  createStylesHook,
-  FIXED_LAYOUT_FONT_SCALE,
-  getSeverityColors,
-  radius,
-  spacing,
-} from '../../styles';
+import { createStylesHook, getSeverityColors, radius, sizes, spacing } from '../../styles';
 import { Text } from '../Text';
 
-/** With more columns, a row's name moves above its values, so that six fit on a 360 dp screen. */
 const MAXIMUM_INLINE_COLUMNS = 3;
+const MAXIMUM_INLINE_FONT_SCALE = 1.1;
+/** The screen width that a column needs at the normal text size. */
+const COLUMN_WIDTH = 60;
 const NO_VALUE = '–';
 
-function CellText({ variant = 'caption', color = 'textSecondary', ...textProps }) {
-  return (
-    <Text
-      {...textProps}
-      variant={variant}
-      color={color}
-      align="center"
-      maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-    />
-  );
+/**
+ * Fits six columns on a 360 dp screen: a row's name moves above its values when there is no room
+ * beside them, and the text of a cell grows only as far as its column allows.
+ */
+function useTableLayout(columnCount) {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    isInline: columnCount <= MAXIMUM_INLINE_COLUMNS && fontScale <= MAXIMUM_INLINE_FONT_SCALE,
+    cellTextProps: {
+      variant: 'caption',
+      color: 'textSecondary',
+      align: 'center',
+      maxFontSizeMultiplier: Math.max(
+        1,
+        Math.min(width, sizes.contentWidth) / columnCount / COLUMN_WIDTH,
+      ),
+    },
+  };
 }
 
 export function ComparisonHeader({ sessions }) {
   const styles = useStyles();
   const { formatDayAndMonth } = useFormatters();
+  const { isInline, cellTextProps } = useTableLayout(sessions.length);
   const getYear = ({ date }) => date.slice(0, 4);
   const hasSeveralYears = new Set(sessions.map(getYear)).size > 1;
   return (
     <View style={[styles.cells, styles.header]}>
-      {sessions.length <= MAXIMUM_INLINE_COLUMNS && <View style={styles.inlineName} />}
+      {isInline && <View style={styles.inlineName} />}
       {sessions.map((session) => (
         <View key={session.id} accessible style={styles.cell}>
-          <CellText variant="badge" color="text" numberOfLines={2} ellipsizeMode="middle">
+          <Text
+            {...cellTextProps}
+            variant="badge"
+            color="text"
+            numberOfLines={2}
+            ellipsizeMode="middle"
+          >
             {session.batchId}
-          </CellText>
-          <CellText>{formatDayAndMonth(session.date)}</CellText>
-          {hasSeveralYears && <CellText>{getYear(session)}</CellText>}
+          </Text>
+          <Text {...cellTextProps}>{formatDayAndMonth(session.date)}</Text>
+          {hasSeveralYears && <Text {...cellTextProps}>{getYear(session)}</Text>}
         </View>
       ))}
     </View>
@@ -49,37 +60,47 @@ export function ComparisonHeader({ sessions }) {
 }
 
 /** Shading by prevalence lets the eye find the worst batch in a table of many figures. */
-function ResultValue({ result, isShaded }) {
+function ResultValue({ result, isShaded, cellTextProps }) {
   const styles = useStyles();
   const { formatValue } = useResultText();
   const shade = isShaded ? getSeverityColors(result.value) : null;
   return (
     <View style={[styles.valueBox, shade && { backgroundColor: shade.fill }]}>
-      <CellText variant="label" color="text" style={[styles.value, shade && { color: shade.text }]}>
+      <Text
+        {...cellTextProps}
+        variant="label"
+        color="text"
+        style={[styles.value, shade && { color: shade.text }]}
+      >
         {formatValue(result)}
-      </CellText>
+      </Text>
     </View>
   );
 }
 
-function ResultCell({ result, hasDetails }) {
+function ResultCell({ result, hasDetails, cellTextProps }) {
   const styles = useStyles();
   const { formatCounts, formatInterval } = useResultText();
   if (result === null || result.value === null) {
     return (
       <View style={styles.cell}>
-        <CellText variant="label">{NO_VALUE}</CellText>
+        <Text {...cellTextProps} variant="label">
+          {NO_VALUE}
+        </Text>
       </View>
     );
   }
   return (
     <View style={styles.cell}>
       <ResultValue
+        cellTextProps={cellTextProps}
         result={result}
         isShaded={hasDetails && result.unit === 'proportion' && result.value > 0}
       />
-      {hasDetails && <CellText>{formatCounts(result)}</CellText>}
-      {hasDetails && result.unit === 'proportion' && <CellText>{formatInterval(result)}</CellText>}
+      {hasDetails && <Text {...cellTextProps}>{formatCounts(result)}</Text>}
+      {hasDetails && result.unit === 'proportion' && (
+        <Text {...cellTextProps}>{formatInterval(result)}</Text>
+      )}
     </View>
   );
 }
@@ -89,7 +110,7 @@ export function ComparisonRow({ sessions, row: { metricId, results }, hasDetails
   const { t } = useTranslation();
   const styles = useStyles();
   const { describeResult, getMetricName } = useResultText();
-  const isInline = sessions.length <= MAXIMUM_INLINE_COLUMNS;
+  const { isInline, cellTextProps } = useTableLayout(sessions.length);
   const describeCell = (result, index) =>
     `${sessions[index].batchId}: ${result ? describeResult(result) : t('domain.notScored')}`;
   const name = (
@@ -108,7 +129,12 @@ export function ComparisonRow({ sessions, row: { metricId, results }, hasDetails
       <View style={styles.cells}>
         {isInline && name}
         {results.map((result, index) => (
-          <ResultCell key={sessions[index].id} result={result} hasDetails={hasDetails} />
+          <ResultCell
+            key={sessions[index].id}
+            result={result}
+            hasDetails={hasDetails}
+            cellTextProps={cellTextProps}
+          />
         ))}
       </View>
     </View>
@@ -125,7 +151,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
-  valueBox: { alignSelf: 'center', minWidth: 46, marginBottom: 2, borderRadius: radius.badge },
+  valueBox: {
+    alignSelf: 'center',
+    minWidth: 46,
+    paddingHorizontal: 2,
+    marginBottom: 2,
+    borderRadius: radius.badge,
+  },
   value: { fontVariant: ['tabular-nums'] },
   inlineName: { width: '42%', paddingLeft: spacing.sm },
   stackedName: { paddingHorizontal: spacing.sm },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IntervalBar } from '../charts/IntervalBar';
 import { Divider } from '../Divider';
 import { Text } from '../Text';
@@ -9,8 +9,12 @@ import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
 
+const BAR_WIDTH_PERCENT = 50;
+
 function FindingBar({ result, axisLimit }) {
   const { describeMetric, formatDetails, formatValue, getMetricName } = useResultText();
+  // Every bar gives up the same room to enlarged text, so that all keep one scale.
+  const barWidth = `${BAR_WIDTH_PERCENT / Math.max(1, useWindowDimensions().fontScale)}%`;
   return (
     <View accessible role="group" aria-label={describeMetric(result)}>
       <View style={styles.line}>
@@ -20,7 +24,7 @@ function FindingBar({ result, axisLimit }) {
         <Text variant="label">{formatValue(result)}</Text>
       </View>
       <View style={styles.line}>
-        <IntervalBar result={result} axisLimit={axisLimit} style={styles.bar} />
+        <IntervalBar result={result} axisLimit={axisLimit} style={{ width: barWidth }} />
         <Text variant="secondary" color="textSecondary" align="right" style={styles.fill}>
           {formatDetails(result)}
         </Text>
@@ -54,5 +58,4 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  bar: { width: '52%' },
 });

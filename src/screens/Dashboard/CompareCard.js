@@ -24,18 +24,16 @@ function SessionChoice({ session, isChecked, conflict, onPress }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const facts = [
-    formatShortDate(session.date),
-    conflict === null && t(`domain.context.${session.context}`),
+    t(`domain.context.${session.context}`),
+    t('domain.pigCount', { count: session.pigCount }),
     session.status === 'draft' && t('domain.status.draft'),
   ];
-  const note = conflict
-    ? t(`results.compare.conflict.${conflict}`)
-    : t('domain.pigCount', { count: session.pigCount });
   return (
     <ChoiceRow
-      title={session.batchId}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      note={note}
+      title={`${session.batchId} · ${formatShortDate(session.date)}`}
+      subtitle={
+        conflict ? t(`results.compare.conflict.${conflict}`) : facts.filter(Boolean).join(' · ')
+      }
       isChecked={isChecked}
       disabled={conflict !== null}
       onPress={onPress}

@@ -109,11 +109,11 @@ test('another context can be plotted', async () => {
 
 describe('selection for Compare', () => {
   const findChoice = (batchId) =>
-    screen.findByRole('checkbox', { name: new RegExp(`^${batchId},`) });
+    screen.findByRole('checkbox', { name: new RegExp(`^${batchId} ·`) });
 
   test('needs two sessions', async () => {
     await renderDashboard(TWO_BATCHES);
-    await press(/^B-1,/, 'checkbox');
+    await press(/^B-1 ·/, 'checkbox');
     expect(await findButton('Compare all figures')).toBeDisabled();
   });
 
@@ -123,7 +123,7 @@ describe('selection for Compare', () => {
     );
     await press('Show earlier sessions (1)');
     for (const batchId of ['B-3', 'B-4', 'B-5', 'B-6']) {
-      await press(new RegExp(`^${batchId},`), 'checkbox');
+      await press(new RegExp(`^${batchId} ·`), 'checkbox');
     }
     expect(await findChoice('B-7')).toBeDisabled();
   });
@@ -133,7 +133,7 @@ describe('selection for Compare', () => {
       { batchId: 'B-1' },
       { batchId: 'B-2', lungMethod: 'LOBE7_0_5', daysAgo: 7 },
     ]);
-    await press(/^B-1,/, 'checkbox');
+    await press(/^B-1 ·/, 'checkbox');
     await waitFor(async () => expect(await findChoice('B-2')).toBeEnabled());
   });
 });

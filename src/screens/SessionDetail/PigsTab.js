@@ -46,8 +46,7 @@ function PigList({ session, pigs, duplicates, status, onDelete }) {
         <View style={styles.header}>
           {status}
           <ChoiceRow
-            title={t('results.pigs.affectedOnly')}
-            note={t('domain.pigCount', { count: affectedPigs.length })}
+            title={t('results.pigs.affectedOnly', { size: affectedPigs.length })}
             isChecked={isAffectedOnly}
             onPress={() => setIsAffectedOnly(!isAffectedOnly)}
           />

@@ -36,11 +36,7 @@ async function loadSessionDetail(workspace, sessionId) {
 function DetailHeader({ detail: { session, photos }, tab, onSelectTab, onBack }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const facts = [
-    formatDate(session.date),
-    t(`domain.context.${session.context}`),
-    t('domain.pigCount', { count: session.pigCount }),
-  ];
+  const facts = [formatDate(session.date), t(`domain.context.${session.context}`)];
   const sizes = { pigs: session.pigCount, photos: photos.length };
   const options = Object.keys(TABS).map((value) => ({
     value,
