@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { Image } from '../../components/Image';
 import { MediaScreen } from '../../components/MediaScreen';
+import { PhotoFileImage } from '../../components/PhotoFileImage';
 import { createStylesHook } from '../../styles';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -101,11 +101,9 @@ export function CameraScreen({ navigation, route }) {
       />
       {isReviewing && (
         <View style={[StyleSheet.absoluteFill, styles.stage]}>
-          <Image
+          <PhotoFileImage
             source={{ uri: platform.files.getUri(temporaryPath) }}
-            contentFit="contain"
             accessibilityLabel={t('photos.reviewLabel')}
-            style={StyleSheet.absoluteFill}
           />
         </View>
       )}

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Image } from '../../components/Image';
 import { LoadingState } from '../../components/LoadingState';
+import { PhotoFileImage } from '../../components/PhotoFileImage';
 import { screenContentStyle } from '../../components/Screen';
 import { ZoomableView } from '../../components/ZoomableView';
 import { createStylesHook } from '../../styles';
@@ -32,14 +32,12 @@ export const PhotoStage = observer(function PhotoStage({ photo }) {
   }
   return (
     <ZoomableView style={styles.stage}>
-      <Image
+      <PhotoFileImage
         source={source}
-        contentFit="contain"
         // expo-image would decode at the view's size, which blurs the zoomed photo.
         allowDownscaling={false}
         accessibilityLabel={t('photos.imageLabel', { organ: t(`domain.organ.${photo.organ}`) })}
         onError={reportImageError}
-        style={StyleSheet.absoluteFill}
       />
     </ZoomableView>
   );

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Image } from '../../components/Image';
+import { PhotoFileImage } from '../../components/PhotoFileImage';
 import { Text } from '../../components/Text';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing, useTheme } from '../../styles';
 import { usePhotoFile } from '../hooks/usePhotoFile';
@@ -54,13 +54,12 @@ export const PhotoImage = observer(function PhotoImage({ photo, style, contentFi
   return (
     <View style={[styles.frame, style]}>
       {status === 'ready' ? (
-        <Image
+        <PhotoFileImage
           source={source}
           contentFit={contentFit}
           recyclingKey={photo.id}
           accessibilityLabel={t('photos.imageLabel', { organ: t(`domain.organ.${photo.organ}`) })}
           onError={reportImageError}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Placeholder status={status} />
