@@ -79,6 +79,7 @@ test('a restart does not bring back a removed image', async () => {
 test('importing the same manifest again makes no new version', async () => {
   const source = await writeCatalogue(storageDirectory, {
     images: [buildEntry({ file: 'twice.jpg' })],
+    remove: ['liver-milk-spots-13'],
   });
   const { version } = await importCatalogue(server, source);
   assert.equal((await importCatalogue(server, source)).version, version);

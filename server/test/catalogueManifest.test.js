@@ -60,6 +60,7 @@ for (const [title, overrides, expectedProblem] of [
   ['an unknown language', { label: { fr: 'Taches' } }, /label has the unknown field "fr"/],
   ['a missing true value', { trueValues: {} }, /required property 'milkSpotCount'/],
   ['a fractional count', { trueValues: { milkSpotCount: 1.5 } }, /milkSpotCount must be integer/],
+  ['an infinite count', { trueValues: { milkSpotCount: Infinity } }, /must be integer/],
   ['a flag as a count', { trueValues: { milkSpotCount: true } }, /milkSpotCount must be integer/],
   [
     'a grade outside its scale',

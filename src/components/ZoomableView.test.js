@@ -79,3 +79,11 @@ test('a drag of zoomed content is not a swipe', () => {
   sendGesture([[300], [100]]);
   expect(onSwipe).not.toHaveBeenCalled();
 });
+
+test('a swipe works again after zooming out', () => {
+  sendGesture([[200]], 1000);
+  sendGesture([[200]], 1200);
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  sendGesture([[100], [300]]);
+  expect(onSwipe).toHaveBeenCalledWith(-1);
+});

@@ -67,7 +67,7 @@ export function useZoomGesture(onSwipe) {
       size.current = nativeEvent.layout;
     },
     onStartShouldSetResponder: () => true,
-    onResponderTerminationRequest: () => !isZoomed,
+    onResponderTerminationRequest: () => false,
     onResponderGrant: startGesture,
     onResponderMove: moveGesture,
     onResponderRelease: endGesture,

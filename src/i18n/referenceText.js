@@ -34,6 +34,16 @@ export function createReferenceText({ t, language, method }) {
     return t('criteria.lobeBetween', { lower, upper });
   }
 
+  /** The few characters under the number on a lobe's score button. */
+  function formatLobeBand(value) {
+    const { isGraded, options, maximumLobeValue } = LUNG_METHODS[method];
+    if (!isGraded) return '%';
+    if (value === 0) return t('scoring.noLesion');
+    return value === maximumLobeValue
+      ? `>${formatWholePercent(options[value - 1].upperPercent)}`
+      : `≤${formatWholePercent(options[value].upperPercent)}`;
+  }
+
   function formatCriterion(scale, value) {
     return scale === 'lobe' ? formatLobeCriterion(value) : t(`criteria.value.${scale}.${value}`);
   }
@@ -76,6 +86,7 @@ export function createReferenceText({ t, language, method }) {
 
   return {
     formatValue,
+    formatLobeBand,
     formatCriterion,
     formatTrueValue,
     formatScore,

@@ -97,9 +97,9 @@ test('a killed download resumes at the next launch without fetching finished ima
 test('a partial file from an earlier launch is removed', async () => {
   const directory = `${platform.files.getDocumentsDirectory()}/catalogue`;
   await platform.files.makeDirectory(directory);
-  platform.controls.fileSystem.writeFile(`${directory}/image.partial`, new Uint8Array(3));
+  platform.controls.fileSystem.writeFile(`${directory}/image.webp.unverified`, new Uint8Array(3));
   await startStore();
-  expect(await listFileNames()).not.toContain('image.partial');
+  expect(await listFileNames()).not.toContain('image.webp.unverified');
 });
 
 test('a truncated download is never shown, and does not block the other images', async () => {

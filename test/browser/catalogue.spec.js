@@ -57,3 +57,25 @@ test('an interrupted download resumes after a restart and fetches each image onc
   expect(servedUrls).toHaveLength(SHIPPED_IMAGE_COUNT);
   expect(servedByteCount).toBeLessThanOrEqual(MAXIMUM_DOWNLOAD_SIZE);
 });
+
+async function openFirstPicture(phone) {
+  await waitForCatalogue(phone);
+  await phone.tap('Normal');
+  return phone.frame.getByTestId('zoomArea');
+}
+
+test('a double tap zooms a picture', async ({ openDevice, createUser }) => {
+  const phone = await openDevice({ user: await createUser() });
+  await (await openFirstPicture(phone)).dblclick();
+  await expect(phone.getControl('Zoom out')).toBeVisible();
+});
+
+test('a swipe opens the next picture', async ({ openDevice, createUser }) => {
+  const phone = await openDevice({ user: await createUser() });
+  const zoomArea = await openFirstPicture(phone);
+  await zoomArea.dragTo(zoomArea, {
+    sourcePosition: { x: 300, y: 100 },
+    targetPosition: { x: 50, y: 100 },
+  });
+  await expect(phone.getText('Lungs · 2 of 108')).toBeVisible();
+});

@@ -57,7 +57,7 @@ export const scenarios = {
 
   async image(device, { capture }) {
     await openCatalogue(device);
-    await device.tap('catalogue.total', { total: 10, maximumTotal: 28 });
+    await device.tap('catalogue.total', { total: 6, maximumTotal: 28 });
     await capture('fitted');
     await device.tap('catalogue.zoomIn');
   },

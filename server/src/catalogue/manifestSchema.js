@@ -60,7 +60,8 @@ function describeError({ instancePath, keyword, params, message }, parentFields)
 
 /** Returns the problems of `value`. Converts its numbers and flags, and fills in defaults. */
 function validateValue(schema, value, parentFields = []) {
-  if (ajv.validate(schema, value)) return [];
+  // Ajv does not check the limits of "Infinity" in the pass that converts it to a number.
+  if (ajv.validate(schema, value) && ajv.validate(schema, value)) return [];
   return ajv.errors.map((error) => describeError(error, parentFields));
 }
 

@@ -12,17 +12,18 @@ function describeMissingThumbnail(button, storedImages) {
 }
 
 /**
- * Compares a manifest with `storedImages` and returns `{ addedImages, replacedImages, removedIds }`.
+ * Compares a manifest with the stored `rows` and returns `{ addedImages, replacedImages, removedIds }`.
  * Throws a CatalogueError if the resulting catalogue is not valid.
  */
-export function planImport(storedImages, { images, removedIds }) {
+export function planImport(rows, { images, removedIds }) {
+  const storedImages = rows.flatMap((row) => row.metadata ?? []);
   const storedById = new Map(storedImages.map((image) => [image.id, image]));
   const resultById = new Map([...storedById, ...images.map((image) => [image.id, image])]);
   removedIds.forEach((id) => resultById.delete(id));
 
   assertNoProblems([
     ...removedIds
-      .filter((id) => !storedById.has(id))
+      .filter((id) => !rows.some((row) => row.id === id))
       .map((id) => `remove: id "${id}" is not in the catalogue`),
     ...findButtonsWithoutImage([...resultById.values()]).map((button) =>
       describeMissingThumbnail(button, storedImages),
@@ -37,6 +38,6 @@ export function planImport(storedImages, { images, removedIds }) {
     replacedImages: images.filter(
       (image) => storedById.has(image.id) && !isDeepStrictEqual(image, storedById.get(image.id)),
     ),
-    removedIds,
+    removedIds: removedIds.filter((id) => storedById.has(id)),
   };
 }

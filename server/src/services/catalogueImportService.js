@@ -4,6 +4,7 @@ import { readCatalogue } from '../catalogue/readCatalogue.js';
 import { runInTransaction } from '../database.js';
 import {
   getCatalogueVersion,
+  listImageChanges,
   listImages,
   lockCatalogue,
   saveImageChanges,
@@ -46,7 +47,7 @@ function removeUnusedFiles({ pool, storage }, remoteKeys) {
 
 /** Files are written first, so that no committed row points to a missing file. */
 async function applyCatalogue(client, storage, catalogue) {
-  const plan = planImport(await listImages(client), catalogue);
+  const plan = planImport(await listImageChanges(client, 0), catalogue);
   await writeMissingFiles(storage, getRemoteKeys(catalogue.images), catalogue.contentByKey);
   const images = [...plan.addedImages, ...plan.replacedImages];
   const version = (await getCatalogueVersion(client)) + 1;

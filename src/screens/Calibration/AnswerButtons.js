@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { LUNG_METHODS } from '../../domain/lungMethods';
 import { SCALES } from '../../domain/referenceImages';
 import { useReferenceText } from '../../i18n/referenceText';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing } from '../../styles';
@@ -21,27 +20,17 @@ function getState(value, answer) {
   return value === answer.value ? 'incorrect' : 'unused';
 }
 
-function getHint({ scale, method }, index) {
-  if (scale !== 'lobe') return null;
-  const { isGraded, options } = LUNG_METHODS[method];
-  if (!isGraded) return '%';
-  if (index === 0) return '0%';
-  return index === options.length - 1
-    ? `>${options[index - 1].upperPercent}%`
-    : `≤${options[index].upperPercent}%`;
-}
-
 /** The score buttons of the round's scale, without thumbnails. `answer` locks and marks them. */
 export function AnswerButtons({ round, answer, onAnswer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scale, method } = round;
-  const { formatValue } = useReferenceText(method);
+  const { formatValue, formatLobeBand } = useReferenceText(method);
 
-  function renderButton(value, index) {
+  function renderButton(value) {
     const state = getState(value, answer);
     const { color, icon } = STATES[state];
-    const hint = getHint(round, index);
+    const hint = scale === 'lobe' && formatLobeBand(value);
     const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE };
     return (
       <Touchable

@@ -102,7 +102,7 @@ export const QuestionStep = observer(function QuestionStep({ store, navigation }
         })}
       </Text>
       <QuestionImage image={image} />
-      {answer && <Feedback round={round} answer={answer} />}
+      <View aria-live="polite">{answer && <Feedback round={round} answer={answer} />}</View>
       {isLeaving && (
         <ConfirmDialog
           title={t('calibration.leaveTitle')}

@@ -49,6 +49,15 @@ test('a picture that is not downloaded shows the placeholder', async () => {
   expect(screen.getByRole('progressbar', { name: '0 of 150 on this phone' })).toBeOnTheScreen();
 });
 
+test('a download in progress shows its count', async () => {
+  const server = createCatalogueServer();
+  server.delayRequest('downloadReferenceImage');
+  await renderApp({ server });
+  await press('Catalogue', 'tab');
+  expect(await screen.findByText('149 of 150 on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('Downloading pictures')).toBeOnTheScreen();
+});
+
 test('Retry finishes a failed download', async () => {
   const app = await renderFailedDownload();
   app.server.clearFaults();

@@ -62,6 +62,11 @@ export function ImageDetails({ image, method }) {
         <Text role="heading" variant="subheading">
           {t('criteria.heading')}
         </Text>
+        {image.trueValues.lobes && (
+          <Criterion title={t('criteria.scale.lobe')} text={t('criteria.introduction.lobe')}>
+            <LobeValues image={image} method={method} />
+          </Criterion>
+        )}
         {criteria.map(({ scale, value }) => (
           <Criterion
             key={scale}
@@ -69,11 +74,6 @@ export function ImageDetails({ image, method }) {
             text={text.formatCriterion(scale, value)}
           />
         ))}
-        {image.trueValues.lobes && (
-          <Criterion title={t('criteria.scale.lobe')} text={t('criteria.introduction.lobe')}>
-            <LobeValues image={image} method={method} />
-          </Criterion>
-        )}
       </Card>
       <Text variant="secondary" color="textSecondary">
         {text.formatCredit(image)}
