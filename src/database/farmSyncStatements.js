@@ -15,6 +15,11 @@ export function createServerStateStatement({ epoch, clockOffset }) {
   return ['UPDATE ServerState SET epoch = ?, clockOffset = ?', [epoch, clockOffset]];
 }
 
+/** From now on the server may have the farm, even if the response to the push is lost. */
+export function createPushStartStatement(farmId) {
+  return ['UPDATE Farm SET isPushStarted = 1 WHERE id = ?', [farmId]];
+}
+
 /** Also records that the server has the farm. */
 export function createCursorStatement(farmId, cursor) {
   return ['UPDATE Farm SET pullCursor = ?, isSynced = 1 WHERE id = ?', [cursor, farmId]];

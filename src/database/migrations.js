@@ -27,6 +27,7 @@ const INITIAL_SCHEMA = [
      notes TEXT,
      accessStatus TEXT NOT NULL DEFAULT 'active',
      isSynced INTEGER NOT NULL DEFAULT 0,
+     isPushStarted INTEGER NOT NULL DEFAULT 0,
      pullCursor INTEGER NOT NULL DEFAULT 0`,
   ),
 

@@ -108,6 +108,12 @@ export class SyncStore {
     await this.#engine.syncNow();
   }
 
+  /** Like syncNow, but does not wait for photo uploads. `errorsByJob.rows` holds the outcome. */
+  async syncRows() {
+    await this.#restoration;
+    await this.#engine.syncRows();
+  }
+
   /** Queries the database, whereas `pendingCount` can be one edit behind. */
   async countPending() {
     return sumCounts(await this.#statusRepository.countPendingRecords());

@@ -18,8 +18,8 @@ export class SyncEngine {
   #context;
   #isAuthorized;
   #listener;
-  #rowScheduler = new Scheduler(() => this.#syncRows());
-  #photoScheduler = new Scheduler(() => this.#uploadPhotos());
+  #rowScheduler = new Scheduler(() => this.#runRowJob());
+  #photoScheduler = new Scheduler(() => this.#runPhotoJob());
 
   constructor({ api, database, platform, getTime, isAuthorized, isScoring, listener }) {
     const batchSize = new BatchSize();
@@ -33,9 +33,14 @@ export class SyncEngine {
     return this.#abortController.signal;
   }
 
-  /** Syncs the rows, then the photo files, without waiting for a backoff. Never rejects. */
+  /** Syncs the rows without waiting for a backoff. Never rejects. */
+  syncRows() {
+    return this.#rowScheduler.runNow();
+  }
+
+  /** Like syncRows, and then makes one attempt at each photo file. */
   async syncNow() {
-    await this.#rowScheduler.runNow();
+    await this.syncRows();
     await this.#photoScheduler.runNow();
   }
 
@@ -48,7 +53,7 @@ export class SyncEngine {
     await Promise.all([this.#rowScheduler.stop(), this.#photoScheduler.stop()]);
   }
 
-  async #syncRows() {
+  async #runRowJob() {
     try {
       await this.#runJob('rows', () => runSync(this.#context));
     } finally {
@@ -56,7 +61,7 @@ export class SyncEngine {
     }
   }
 
-  #uploadPhotos() {
+  #runPhotoJob() {
     return this.#runJob('photos', () => uploadPhotos(this.#context, this.#listener.onPhotoFailed));
   }
 

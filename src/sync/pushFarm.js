@@ -1,4 +1,4 @@
-import { createCursorStatement } from '../database/farmSyncStatements';
+import { createCursorStatement, createPushStartStatement } from '../database/farmSyncStatements';
 import { readPendingRows } from '../database/pushQueries';
 import { createPushResultStatements } from '../database/serverRowStatements';
 import { TABLES } from '../database/syncedTables';
@@ -26,6 +26,9 @@ async function sendRows({ api, batchSize, signal }, farmId, tables) {
 }
 
 async function pushBatch(context, farm, units) {
+  if (units.some((unit) => unit.type === 'farm')) {
+    await context.database.executeBatch([createPushStartStatement(farm.id)], { origin: 'sync' });
+  }
   const tables = await readPendingRows(context.database, units);
   if (Object.keys(tables).length === 0) return farm;
 

@@ -87,6 +87,16 @@ describe('sync starts', () => {
   });
 });
 
+test('syncRows does not wait for a photo upload', async () => {
+  await addPhoto(
+    workspace,
+    await createPig(workspace, { sessionId: await createSession(workspace) }),
+  );
+  server.delayRequest('uploadPhoto');
+  await syncStore.syncRows();
+  expect(syncStore.pendingCounts).toEqual({ Farm: 0, Session: 0, PigRecord: 0, Photo: 1 });
+});
+
 describe('status', () => {
   test('is waiting, and not failed, while offline', async () => {
     await createOfflineWork();

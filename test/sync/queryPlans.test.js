@@ -1,3 +1,5 @@
+import { createExportRepository } from '../../src/database/exportRepository';
+import { createStatisticsRepository } from '../../src/database/statisticsRepository';
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addPhoto, createPig } from '../support/factories';
 import { setNotes, setScore, syncInOrder } from './openDevice';
@@ -25,7 +27,13 @@ function isTableScan(step) {
 
 async function readEverything(device, { farmId, sessionId, pigId }) {
   const { farmRepository, sessionRepository, pigRepository, photoRepository } = device;
+  const statisticsRepository = createStatisticsRepository(device);
+  const session = await sessionRepository.getSession(sessionId);
   await Promise.all([
+    statisticsRepository.getSessionResults(session),
+    statisticsRepository.listHeadlines([session]),
+    statisticsRepository.listMetricEntries([session], 'ileitis'),
+    createExportRepository(device).forEachPigPage(sessionId, () => {}),
     farmRepository.listFarms(),
     farmRepository.getFarm(farmId),
     farmRepository.listMembers(farmId),
