@@ -59,7 +59,8 @@ export function calculateMeanInterval(valueCounts) {
   const mean = calculateMean(valueCounts);
   const sumOfSquares = sumBy(valueCounts, ({ value, count }) => count * (value - mean) ** 2);
   const margin = Z * Math.sqrt(sumOfSquares / (sampleSize - 1) / sampleSize);
-  return { lower: Math.max(0, mean - margin), upper: mean + margin };
+  const highestValue = valueCounts[valueCounts.length - 1].value;
+  return { lower: Math.max(0, mean - margin), upper: Math.min(highestValue, mean + margin) };
 }
 
 /** Returns the 95% Wilson score interval of a proportion, without continuity correction. */

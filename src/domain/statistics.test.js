@@ -83,6 +83,10 @@ test('the interval of a mean spans 1.96 standard errors each way', () => {
   expect(calculateMeanInterval(toValueCounts([25, 0, 25]))).toEqual(closeInterval(0.72, 1.28));
 });
 
+test('the interval of a mean does not pass the top of the scale', () => {
+  expect(calculateMeanInterval(toValueCounts([1, 0, 0, 29])).upper).toBe(3);
+});
+
 test('a mean of fewer than 30 pigs has no interval', () => {
   expect(calculateMeanInterval(toValueCounts([15, 14]))).toBeNull();
 });

@@ -1,11 +1,11 @@
-import Svg, { G, Line, Path } from 'react-native-svg';
+import Svg, { G, Line } from 'react-native-svg';
 import { layoutDistributionChart } from '../../domain/chartGeometry';
 import { useFormatters } from '../../i18n/formatters';
 import { useResultText } from '../../i18n/resultText';
 import { useTheme } from '../../styles';
+import { Bar } from './Bar';
 import { ChartFrame } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
-import { getBarColor } from './getBarColor';
 
 const LABEL_HEIGHT = 18;
 const LABEL_GAP = 4;
@@ -24,7 +24,7 @@ function Bars({ bins, width, height }) {
       <Line x1={0} x2={width} y1={baselineY} y2={baselineY} stroke={colors.divider} />
       {bars.map((bar) => (
         <G key={bar.label}>
-          {bar.path && <Path d={bar.path} fill={getBarColor(bar.severity, colors)} />}
+          <Bar bar={bar} />
           <ChartLabel
             x={bar.centerX}
             y={bar.y - LABEL_GAP}
