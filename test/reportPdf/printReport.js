@@ -12,6 +12,7 @@ export async function printReport(workspace, sessionId) {
   await store.deliverPdf({ report: await store.loadReport(sessionId), destination: 'share' });
   const input = await printPdf(workspace.platform.records.pdfs.at(-1).html);
   const output = execFileSync(process.execPath, [join(__dirname, 'extractPages.mjs')], { input });
-  const pages = JSON.parse(output);
+  // PDF.js prints a warning about Node before the result.
+  const pages = JSON.parse(output.toString().trim().split('\n').at(-1));
   return { pages, text: pages.map(({ text }) => text).join(' ') };
 }
