@@ -34,10 +34,12 @@ export const scenarios = {
     await capture('review');
     await device.tap('common.back');
   },
-  async 'camera-failed'(device, { page }) {
+  async 'capture-error'(device, { page }) {
     await openCamera(device);
-    await page.locator('.viewfinder').dispatchEvent('error');
-    await device.getText('photos.cameraFailedTitle').waitFor();
+    // The preview's camera cannot capture an image that has no source.
+    await page.locator('.viewfinder').evaluate((image) => image.removeAttribute('src'));
+    await device.tap('photos.takePhoto');
+    await device.getText('photos.captureFailed').waitFor();
   },
   async pending(device, { capture }) {
     await device.setAirplaneMode(true);
