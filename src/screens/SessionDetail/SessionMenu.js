@@ -45,7 +45,11 @@ export function SessionMenu({ session }) {
           isDestructive
           confirmLabel={t('common.delete')}
           title={t('results.detail.deleteTitle', { title: getSessionTitle(session) })}
-          message={t('results.detail.deleteMessage', { count: session.pigCount })}
+          message={
+            session.pigCount === 0
+              ? t('results.detail.deleteEmptyMessage')
+              : t('results.detail.deleteMessage', { count: session.pigCount })
+          }
           onConfirm={deleteSession}
           onClose={() => setIsConfirming(false)}
         />
