@@ -36,8 +36,10 @@ export const scenarios = {
   },
   async 'capture-error'(device, { page }) {
     await openCamera(device);
-    // The preview's camera cannot capture an image that has no source.
-    await page.locator('.viewfinder').evaluate((image) => image.removeAttribute('src'));
+    // The preview's camera encodes its photo with convertToBlob.
+    await page.evaluate(() => {
+      OffscreenCanvas.prototype.convertToBlob = () => Promise.reject(new Error('Capture failed'));
+    });
     await device.tap('photos.takePhoto');
     await device.getText('photos.captureFailed').waitFor();
   },
