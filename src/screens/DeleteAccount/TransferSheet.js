@@ -7,17 +7,16 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useWorkspace } from '../hooks/useWorkspace';
+import { useFarmStore } from '../hooks/useFarmStore';
 
 export function TransferSheet({ farm, onTransferred, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { api, syncStore } = useWorkspace();
+  const farmStore = useFarmStore();
   const [newOwner, setNewOwner] = useState(null);
 
   const transfer = useAsyncAction(async () => {
-    await api.transferOwnership(farm.id, newOwner.userId);
-    syncStore.syncNow();
+    await farmStore.transferOwnership(farm.id, newOwner.userId);
     showToast(t('account.delete.transferDone', { name: newOwner.name, farm: farm.name }));
     onTransferred();
   });

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+import { createStylesHook, radius, spacing } from '../../styles';
+
+function Fact({ label, value }) {
+  return (
+    <View accessible aria-label={`${label}: ${value}`}>
+      <Text variant="figureSmall" color="onFeature">
+        {value}
+      </Text>
+      <Text variant="secondary" color="onFeatureSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function FarmSummary({ farm }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber, formatShortDate } = useFormatters();
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading" color="onFeature">
+            {farm.name}
+          </Text>
+          {Boolean(farm.location) && (
+            <Text variant="bodySmall" color="onFeatureSecondary">
+              {farm.location}
+            </Text>
+          )}
+        </View>
+        <Icon name="barn" size={44} color="onFeatureSecondary" />
+      </View>
+      <View style={styles.facts}>
+        <Fact label={t('home.title')} value={formatNumber(farm.sessionCount)} />
+        {farm.lastSessionDate !== null && (
+          <Fact
+            label={t('farms.detail.lastSession')}
+            value={formatShortDate(farm.lastSessionDate)}
+          />
+        )}
+        <Fact
+          label={t('farms.detail.yourRole')}
+          value={farm.isOwner ? t('farms.role.owner') : t('farms.role.member')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    backgroundColor: colors.feature,
+    borderRadius: radius.card,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
+}));

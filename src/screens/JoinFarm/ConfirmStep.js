@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppBar } from '../../components/AppBar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useFarmStore } from '../hooks/useFarmStore';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+export function ConfirmStep({ invite, onJoined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const farmStore = useFarmStore();
+  const { email } = useWorkspace().getUser();
+  const join = useAsyncAction(async () => {
+    await farmStore.acceptInvite(invite);
+    onJoined();
+  });
+
+  const footer = (
+    <>
+      {join.error && <Banner tone="danger" message={join.errorMessage} />}
+      <Button label={t('farms.join.confirm')} isLoading={join.isRunning} onPress={join.run} />
+      <Button variant="text" label={t('farms.join.decline')} onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <Screen
+      header={<AppBar title={t('farms.join.title')} onBack={navigation.goBack} />}
+      footer={footer}
+    >
+      <EmptyState
+        icon="barn"
+        title={t('farms.join.question', { farm: invite.farmName })}
+        message={t('farms.join.invitedBy', { name: invite.ownerName })}
+      />
+      <RowGroup>
+        <ListRow
+          icon="clipboard-text-outline"
+          title={t('farms.join.accessTitle')}
+          subtitle={t('farms.join.accessMessage')}
+        />
+        <ListRow
+          icon="eye-outline"
+          title={t('farms.join.visibilityTitle')}
+          subtitle={t('farms.join.visibilityMessage', { email })}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
