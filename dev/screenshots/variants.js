@@ -9,4 +9,5 @@ export const VARIANTS = {
   de: { ...PHONE, viewport: SMALL_VIEWPORT, language: 'de' },
   es: { ...PHONE, language: 'es' },
   'large-text': { ...PHONE, fontScale: 1.5 },
+  'de-large-text': { ...PHONE, viewport: SMALL_VIEWPORT, language: 'de', fontScale: 1.5 },
 };

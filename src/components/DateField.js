@@ -4,30 +4,56 @@ import { Platform } from 'react-native';
 import { parseCalendarDate, toCalendarDate } from '../domain/calendarDate';
 import { useFormatters } from '../i18n/formatters';
 import { useTheme } from '../styles';
+import { Button } from './Button';
 import { Field, FieldValue } from './Field';
 import { NativeViewsContext } from './NativeViewsContext';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-/** Android's date picker is a system dialog; iOS draws a calendar in place, which needs a sheet. */
-function DatePickerContainer({ children, ...sheetProps }) {
-  return Platform.OS === 'android' ? children : <Sheet {...sheetProps}>{children}</Sheet>;
+/**
+ * Android's date picker is a system dialog that ends with its one choice. iOS draws a calendar in
+ * place, which also reports each turn of its month wheel, so it stays in a sheet until "Done".
+ */
+function DateChooser({ title, onChange, onClose, ...pickerProps }) {
+  const { t, i18n } = useTranslation();
+  const { isDark } = useTheme();
+  const { DatePicker } = useContext(NativeViewsContext);
+  const isDialog = Platform.OS === 'android';
+
+  function selectDate(date) {
+    if (isDialog) {
+      onClose();
+    }
+    onChange(toCalendarDate(date));
+  }
+
+  const picker = (
+    <DatePicker
+      {...pickerProps}
+      locale={i18n.language}
+      isDark={isDark}
+      onChange={selectDate}
+      onDismiss={onClose}
+    />
+  );
+  if (isDialog) {
+    return picker;
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      {picker}
+    </Sheet>
+  );
 }
 
 /** `value` and `maximumDate` are calendar dates (`YYYY-MM-DD`). */
 export function DateField({ label, value, maximumDate, error, onChange, style }) {
-  const { i18n } = useTranslation();
-  const { isDark } = useTheme();
   const { formatDate } = useFormatters();
-  const { DatePicker } = useContext(NativeViewsContext);
   const [isOpen, setIsOpen] = useState(false);
-  const closePicker = () => setIsOpen(false);
-
-  function selectDate(date) {
-    closePicker();
-    onChange(toCalendarDate(date));
-  }
-
   return (
     <Field label={label} error={error} style={style}>
       <Touchable aria-label={`${label}, ${formatDate(value)}`} onPress={() => setIsOpen(true)}>
@@ -38,16 +64,13 @@ export function DateField({ label, value, maximumDate, error, onChange, style })
         />
       </Touchable>
       {isOpen && (
-        <DatePickerContainer title={label} onClose={closePicker}>
-          <DatePicker
-            value={parseCalendarDate(value)}
-            maximumDate={maximumDate && parseCalendarDate(maximumDate)}
-            locale={i18n.language}
-            isDark={isDark}
-            onChange={selectDate}
-            onDismiss={closePicker}
-          />
-        </DatePickerContainer>
+        <DateChooser
+          title={label}
+          value={parseCalendarDate(value)}
+          maximumDate={maximumDate && parseCalendarDate(maximumDate)}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

@@ -12,10 +12,10 @@ import { ROUTES } from '../../navigation/routes';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { listSessionRows } from '../shared/listSessionRows';
+import { RecentSessions } from '../shared/RecentSessions';
 import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 import { DraftCard } from './DraftCard';
 import { NoSessions } from './NoSessions';
-import { RecentSessions } from './RecentSessions';
 import { SyncButton } from './SyncButton';
 
 const RECENT_SESSION_COUNT = 8;

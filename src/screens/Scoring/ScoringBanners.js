@@ -10,7 +10,7 @@ import { useScoring } from './ScoringContext';
 /** Shows the most urgent notice only, to leave room for the score buttons. */
 export const ScoringBanners = observer(function ScoringBanners() {
   const { t } = useTranslation();
-  const { scoringStore, photoStore } = useWorkspace();
+  const { scoringStore, photoStore, platform } = useWorkspace();
   const { editor, navigator } = useScoring();
   const reopening = useAsyncAction(scoringStore.reopenSession);
 
@@ -33,7 +33,7 @@ export const ScoringBanners = observer(function ScoringBanners() {
       tone: 'warning',
       icon: 'camera-off-outline',
       message: t('scoring.cameraDenied'),
-      action: { label: t('scoring.openSettings'), onPress: () => photoStore.openCameraSettings() },
+      action: { label: t('scoring.openSettings'), onPress: () => platform.camera.openSettings() },
     },
   ];
   const banner = banners.find(Boolean);

@@ -33,15 +33,13 @@ export function SessionRow({ session, headline }) {
   const { describeHeadline } = useResultText();
   const navigation = useNavigation();
   const title = getSessionTitle(session);
-  const facts = [
-    formatShortDate(session.date),
-    t(`domain.context.${session.context}`),
-    t('domain.pigCount', { count: session.pigCount }),
-  ].join(' · ');
+  const facts = `${formatShortDate(session.date)} · ${t(`domain.context.${session.context}`)}`;
+  const pigCount = t('domain.pigCount', { count: session.pigCount });
   const badges = listBadges(t, session);
   const labelParts = [
     title,
     facts,
+    pigCount,
     ...badges.map((badge) => badge.label),
     headline && describeHeadline(headline),
   ];
@@ -52,9 +50,7 @@ export function SessionRow({ session, headline }) {
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textSecondary">
           {facts}
         </Text>
@@ -62,6 +58,9 @@ export function SessionRow({ session, headline }) {
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
+          <Text variant="secondary" color="textSecondary">
+            {pigCount}
+          </Text>
         </View>
       </View>
       <SessionHeadline headline={headline} />
@@ -78,5 +77,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
 });

@@ -2,30 +2,20 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LUNG_METHODS } from '../../../domain/lungMethods';
-import { useFormatters } from '../../../i18n/formatters';
+import { useReferenceText } from '../../../i18n/referenceText';
 import { useScoring } from '../ScoringContext';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
 import { useIsCompactHeight } from './useIsCompactHeight';
 import { useScaleNote } from './useScaleNote';
 
-function describeBand({ t, formatPercent, options, index }) {
-  if (index === 0) {
-    return t('scoring.noLesion');
-  }
-  return index === options.length - 1
-    ? `>${formatPercent(options[index - 1].upperPercent / 100)}`
-    : `≤${formatPercent(options[index].upperPercent / 100)}`;
-}
-
 /** The score buttons of the selected lobe. */
 export const LobeScale = observer(function LobeScale() {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
   const { editor } = useScoring();
   const isCompact = useIsCompactHeight();
   const { selectedLobeCode, lungMethod } = editor;
-  const { isGraded, options } = LUNG_METHODS[lungMethod];
+  const { formatLobeBand } = useReferenceText(lungMethod);
   const lobeValue = editor.getScore('lung')?.lobes?.[selectedLobeCode];
   const title = t(`domain.lobe.${selectedLobeCode}`);
   const selectValue = useCallback(
@@ -35,7 +25,7 @@ export const LobeScale = observer(function LobeScale() {
   return (
     <ScaleGroup title={title} note={useScaleNote(t('scoring.lobeNote'))}>
       <ScaleRow>
-        {options.map(({ value }, index) => (
+        {LUNG_METHODS[lungMethod].options.map(({ value }) => (
           <ScoreButton
             key={value}
             scale="lobe"
@@ -44,7 +34,7 @@ export const LobeScale = observer(function LobeScale() {
             lungMethod={lungMethod}
             groupName={title}
             label={String(value)}
-            caption={isGraded ? describeBand({ t, formatPercent, options, index }) : '%'}
+            caption={formatLobeBand(value)}
             thumbnailHeight={isCompact ? 36 : 56}
             isSelected={lobeValue === value}
             disabled={editor.isLocked}

@@ -12,7 +12,7 @@ import { ExactPercentAction, NotAssessableAction, ScarAction } from './LungActio
 import { LungTotal } from './LungTotal';
 import { NoteAction, NotScoredAction } from './OrganActions';
 
-const MINIMUM_HEIGHT = 190;
+const MINIMUM_HEIGHT = 184;
 // The tiles overlap the diagram's empty corners, but must stay clear of the caudal lobes.
 const SIDE_CLEARANCE = 52;
 

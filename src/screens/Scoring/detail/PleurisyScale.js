@@ -30,7 +30,7 @@ export const PleurisyScale = observer(function PleurisyScale() {
             value={grade}
             groupName={title}
             label={String(grade)}
-            thumbnailHeight={isCompact ? 24 : 40}
+            thumbnailHeight={isCompact ? undefined : 40}
             isSelected={pleurisy === grade}
             disabled={editor.isLocked}
             onSelect={selectGrade}
