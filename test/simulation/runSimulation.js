@@ -39,7 +39,8 @@ async function createWorld(server, seed) {
     devices: [],
     sessionIds: [],
     log: [],
-    syncEndersByDevice: new Map(),
+    hasFaults: false,
+    launchesByDevice: new Map(),
     createValue: () => (lastValue += 1),
   };
   const accounts = await Promise.all([registerAccount(server), registerAccount(server)]);
@@ -74,7 +75,9 @@ async function runSteps(world, seed) {
 export async function runSimulation(server, seed) {
   const world = await createWorld(server, seed);
   try {
+    world.hasFaults = true;
     await runSteps(world, seed);
+    world.hasFaults = false;
     world.devices.forEach((device) => (device.isScoring = false));
     await syncInOrder(...world.devices, ...world.devices);
     await assertDevicesEqualServer(world);

@@ -33,10 +33,12 @@ export async function openDevice({
     getUser: () => account.user,
     getTime: () => Date.now() + clock.errorMs,
   };
+  const abortController = new AbortController();
   const context = {
     ...dependencies,
     batchSize: new BatchSize(),
     isScoring: () => device.isScoring,
+    signal: abortController.signal,
   };
   const statusRepository = createSyncStatusRepository(dependencies);
   const device = {
@@ -55,9 +57,11 @@ export async function openDevice({
       (await device.database.queryRows(`SELECT COUNT(*) AS count FROM ${tableName}`))[0].count,
     sync: () => runSync(context),
     uploadPhotos: (onPhotoFailed = () => {}) => uploadPhotos(context, onPhotoFailed),
-    /** Kills the app, and returns the device of the next launch. */
-    restart: (options) =>
-      openDevice({ platform: platform.controls.restart(options), account, clock }),
+    /** Kills the app, and returns the device of the next launch. A request in flight is aborted. */
+    restart(options) {
+      abortController.abort();
+      return openDevice({ platform: platform.controls.restart(options), account, clock });
+    },
   };
   return device;
 }
