@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../styles';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { loadSessionDetail } from './loadSessionDetail';
 import { NoPigsState } from './NoPigsState';
 import { OutputButtons } from './OutputButtons';
 import { PhotosTab } from './PhotosTab';
@@ -19,19 +20,6 @@ import { SessionStatus } from './SessionStatus';
 import { SummaryTab } from './SummaryTab';
 
 const TABS = { summary: SummaryTab, pigs: PigsTab, photos: PhotosTab };
-
-async function loadSessionDetail(workspace, sessionId) {
-  const session = await workspace.sessionRepository.getSession(sessionId);
-  if (session === null) {
-    return null;
-  }
-  const [results, duplicates, photos] = await Promise.all([
-    workspace.statisticsRepository.getSessionResults(session),
-    workspace.pigRepository.listDuplicateNumbers(sessionId),
-    workspace.photoRepository.listSessionPhotos(sessionId),
-  ]);
-  return { session, results, duplicates, photos };
-}
 
 function DetailHeader({ detail: { session, photos }, tab, onSelectTab, onBack }) {
   const { t } = useTranslation();

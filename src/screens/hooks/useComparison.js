@@ -1,17 +1,7 @@
 import { useCallback } from 'react';
-import { buildComparison, getSelectionConflict, resolveSelection } from '../../domain/comparison';
+import { loadComparison } from '../shared/loadComparison';
 import { useLiveQuery } from './useLiveQuery';
 import { useWorkspace } from './useWorkspace';
-
-async function loadComparison({ sessionRepository, statisticsRepository }, sessionIds) {
-  const sessions = await Promise.all(sessionIds.map(sessionRepository.getSession));
-  const summaries = await statisticsRepository.listSummaries(sessions.filter(Boolean));
-  const selection = resolveSelection(summaries, sessionIds);
-  const exclusions = summaries
-    .filter((summary) => !selection.includes(summary))
-    .map((summary) => ({ ...summary, conflict: getSelectionConflict(summary, selection) }));
-  return { ...buildComparison(selection), exclusions };
-}
 
 /** A live query of the comparison table. `exclusions` are the sessions that cannot be in it. */
 export function useComparison(sessionIds) {
