@@ -23,6 +23,7 @@ test("an invited user joins through the mailbox and sees the farm's earlier sess
   await sendInvite(ownerPhone, trainee.email);
 
   const phone = await openDevice();
+  await expect(phone.getControl('Sign in').first()).toBeVisible();
   await phone.openLink(server.mailbox.findLatestMessage(trainee.email).link);
   await phone.fill('E-mail', trainee.email);
   await phone.fill('Password', trainee.password);

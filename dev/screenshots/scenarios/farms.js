@@ -129,7 +129,7 @@ export const scenarios = {
     await device.tap('sessionSetup.startScoring');
     await device.getControl('scoring.finish').waitFor();
     await device.tap('common.back');
-    await device.tap('farms.members.title');
+    await openMembers(device, 'Westfield Finishers');
     await capture('members');
     await device.tap('farms.leave.action');
   },

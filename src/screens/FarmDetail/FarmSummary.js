@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, radius, spacing } from '../../styles';
+import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../styles';
 
 function Fact({ label, value }) {
   return (
@@ -26,7 +26,12 @@ export function FarmSummary({ farm }) {
     <View style={styles.card}>
       <View style={styles.header}>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading" color="onFeature">
+          <Text
+            role="heading"
+            variant="heading"
+            color="onFeature"
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
             {farm.name}
           </Text>
           {Boolean(farm.location) && (

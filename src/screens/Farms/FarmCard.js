@@ -12,11 +12,14 @@ import { createStylesHook, radius, sizes, spacing } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { RoleBadge } from '../shared/RoleBadge';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeSessions(t, formatShortDate, { sessionCount, lastSessionDate }) {
   if (sessionCount === 0) return t('home.emptyTitle');
+  const lastSession = t('farms.list.lastSession', { date: formatShortDate(lastSessionDate) });
   return [
     t('domain.sessionCount', { count: sessionCount }),
-    t('farms.list.lastSession', { date: formatShortDate(lastSessionDate) }),
+    lastSession.replaceAll(' ', NO_BREAK_SPACE),
   ].join(' · ');
 }
 

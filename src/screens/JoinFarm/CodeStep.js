@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
+import queryString from 'query-string';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormTextField';
 import fieldLimits from '../../domain/fieldLimits.json';
-import { parseDeepLink } from '../../navigation/deepLinks';
 import { useApiForm } from '../hooks/useApiForm';
 import { useFarmStore } from '../hooks/useFarmStore';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -12,7 +12,7 @@ import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 
 /** Some mail apps do not open the link, so people paste the whole of it. */
 function parseCode(text) {
-  return parseDeepLink(text.trim())?.params.code ?? text.trim();
+  return queryString.parseUrl(text.trim()).query.code ?? text.trim();
 }
 
 export const CodeStep = observer(function CodeStep({ linkCode, onPreviewed }) {

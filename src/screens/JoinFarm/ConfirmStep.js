@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useFarmStore } from '../hooks/useFarmStore';
-import { useWorkspace } from '../hooks/useWorkspace';
 
 export function ConfirmStep({ invite, onJoined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const farmStore = useFarmStore();
-  const { email } = useWorkspace().getUser();
   const join = useAsyncAction(async () => {
     await farmStore.acceptInvite(invite);
     onJoined();
@@ -24,8 +23,10 @@ export function ConfirmStep({ invite, onJoined }) {
   const footer = (
     <>
       {join.error && <Banner tone="danger" message={join.errorMessage} />}
-      <Button label={t('farms.join.confirm')} isLoading={join.isRunning} onPress={join.run} />
-      <Button variant="text" label={t('farms.join.decline')} onPress={navigation.goBack} />
+      <ButtonRow>
+        <Button variant="secondary" label={t('farms.join.decline')} onPress={navigation.goBack} />
+        <Button label={t('farms.join.confirm')} isLoading={join.isRunning} onPress={join.run} />
+      </ButtonRow>
     </>
   );
   return (
@@ -47,7 +48,7 @@ export function ConfirmStep({ invite, onJoined }) {
         <ListRow
           icon="eye-outline"
           title={t('farms.join.visibilityTitle')}
-          subtitle={t('farms.join.visibilityMessage', { email })}
+          subtitle={t('farms.join.visibilityMessage')}
         />
       </RowGroup>
     </Screen>

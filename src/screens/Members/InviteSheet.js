@@ -14,8 +14,8 @@ export function InviteSheet({ farm, onInvited, onClose }) {
   const farmStore = useFarmStore();
 
   async function sendInvite(values) {
-    const { email } = await farmStore.createInvite(farm.id, values.email.trim());
-    showToast(t('farms.invite.done', { email }));
+    await farmStore.createInvite(farm.id, values.email.trim());
+    showToast(t('farms.invite.done'));
     onInvited();
     onClose();
   }

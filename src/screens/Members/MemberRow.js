@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.md,
   },
-  person: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  person: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingRight: spacing.xs },
   texts: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });
