@@ -78,6 +78,10 @@ export class Device {
     return this.runControl('setCameraPermission', status);
   }
 
+  setFontScale(fontScale) {
+    return this.runControl('setFontScale', fontScale);
+  }
+
   openLink(url) {
     return this.runControl('openLink', url);
   }
@@ -85,6 +89,14 @@ export class Device {
   /** Resolves once no request or database call has run for `idleDurationMs`. */
   waitUntilIdle(idleDurationMs = DEFAULT_IDLE_DURATION_MS) {
     return this.runControl('waitUntilIdle', idleDurationMs);
+  }
+
+  /** For a state that lasts only while work runs: `waitUntilIdle` then waits its duration alone. */
+  disableIdleWait() {
+    return this.frame.evaluate(() => {
+      window.device.waitUntilIdle = (durationMs) =>
+        new Promise((resolve) => setTimeout(resolve, durationMs));
+    });
   }
 
   /** Kills the app and launches it again. */

@@ -5,7 +5,7 @@ import { Device } from '../automation/Device';
 import { DEMO_PASSWORD, DEMO_USERS } from '../demo/demoUsers';
 import { blockServerWrites, createScenarioUsers } from './accounts';
 import { captureScreen } from './captureScreen';
-import { VARIANTS } from './variants';
+import { applyVariant, VARIANTS } from './variants';
 
 const TEMPLATE_DEVICE_ID = 'template';
 const FIRST_SYNC_IDLE_MS = 1200;
@@ -23,12 +23,16 @@ export class ScenarioRunner {
     Object.assign(this, { context, target, outputDirectory, isFullHeight });
   }
 
-  /** Resolves to `{ paths, errors, layoutProblems }`. A failed scenario still gets a screenshot. */
-  async run(scenario, variantName) {
+  /**
+   * Runs the steps in the first of `variantNames`, and takes each screenshot in all of them.
+   * Resolves to `{ paths, errors, layoutProblems }`. A failed scenario still gets a screenshot.
+   */
+  async run(scenario, variantNames) {
+    const [launchVariantName] = variantNames;
     const deviceId = randomUUID();
     const page = await this.context.newPage();
     const result = { paths: [], errors: collectConsoleProblems(page), layoutProblems: [] };
-    const getPath = (suffix) =>
+    const getPath = (suffix, variantName = launchVariantName) =>
       join(
         this.outputDirectory,
         `${[scenario.id, suffix].filter(Boolean).join('-')}.${variantName}.png`,
@@ -36,12 +40,22 @@ export class ScenarioRunner {
 
     try {
       const users = await createScenarioUsers(scenario.account, this.target);
-      const device = await this.#openDevice(page, { scenario, deviceId, users, variantName });
+      const device = await this.#openDevice(page, {
+        scenario,
+        deviceId,
+        users,
+        variantName: launchVariantName,
+      });
+      const isFullHeight = this.isFullHeight || scenario.isFullHeight;
       const capture = async (suffix) => {
-        const path = getPath(suffix);
-        const isFullHeight = this.isFullHeight || scenario.isFullHeight;
-        result.layoutProblems.push(...(await captureScreen(device, { path, isFullHeight })));
-        result.paths.push(path);
+        for (const variantName of variantNames) {
+          const path = getPath(suffix, variantName);
+          await applyVariant(device, variantName);
+          const problems = await captureScreen(device, { path, isFullHeight });
+          result.layoutProblems.push(...problems.map((problem) => `${variantName}: ${problem}`));
+          result.paths.push(path);
+        }
+        await applyVariant(device, launchVariantName);
       };
       await scenario.run(device, { page, capture, users, mailbox: this.target.mailbox });
       await capture();

@@ -5,7 +5,7 @@ const TILES_PER_SHEET = 4;
 const STYLE = `
   body { display: inline-flex; align-items: flex-start; gap: 16px; margin: 0; padding: 16px; background: #c9d3d0; }
   figure { margin: 0; font: bold 14px/2 sans-serif; }
-  img { display: block; zoom: 0.5; }`;
+  img { display: block; max-width: 410px; }`;
 
 async function createTile(path, outputDirectory) {
   const source = `data:image/png;base64,${await readFile(path, 'base64')}`;

@@ -17,6 +17,8 @@ export function findLayoutProblems() {
     return [...range.getClientRects()].filter((rect) => rect.width > 0);
   }
 
+  const countLines = (rects) => new Set(rects.map((rect) => rect.top)).size;
+
   function isClipped(node) {
     const rects = getRects(node, 0, node.data.trimEnd().length);
     for (let element = node.parentElement; element; element = element.parentElement) {
@@ -38,7 +40,7 @@ export function findLayoutProblems() {
   function findTextProblems(node) {
     if (isClipped(node)) return `Clipped text: "${getText(node)}"`;
     return [...node.data.matchAll(/[\p{L}\d]{2,}/gu)]
-      .filter(({ 0: word, index }) => getRects(node, index, index + word.length).length > 1)
+      .filter(({ 0: word, index }) => countLines(getRects(node, index, index + word.length)) > 1)
       .map(([word]) => `Word broken across lines: "${word}"`);
   }
 

@@ -8,7 +8,7 @@ import { writeContactSheets } from './contactSheets';
 import { loadScenarios } from './loadScenarios';
 import { ScenarioRunner } from './ScenarioRunner';
 import { describeRunningTarget, startTemporaryTarget } from './startTarget';
-import { VARIANTS } from './variants';
+import { groupByLanguage, VARIANTS } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const NAVIGATION_TIMEOUT_MS = 90_000;
@@ -17,6 +17,7 @@ const OPTIONS = {
   variant: { type: 'string', default: Object.keys(VARIANTS).join() },
   url: { type: 'string' },
   jobs: { type: 'string', default: '1' },
+  scale: { type: 'string', default: '2' },
   full: { type: 'boolean' },
   sheets: { type: 'boolean' },
 };
@@ -29,13 +30,13 @@ async function listTasks(prefixes, variantNames) {
   if (scenarios.length === 0)
     throw new DevError(`No scenario starts with ${prefixes.join(' or ')}.`);
   return scenarios.flatMap((scenario) =>
-    variantNames.map((variantName) => ({ scenario, variantName })),
+    groupByLanguage(variantNames).map((names) => ({ scenario, variantNames: names })),
   );
 }
 
 /** Each runner needs a context of its own: tabs that share a window corrupt each other's captures. */
-async function createRunner(browser, options) {
-  const context = await browser.newContext({ deviceScaleFactor: 2 });
+async function createRunner(browser, { deviceScaleFactor, ...options }) {
+  const context = await browser.newContext({ deviceScaleFactor });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   return new ScenarioRunner({ context, ...options });
@@ -45,10 +46,12 @@ async function runTasks(runners, tasks) {
   const results = [];
   const queue = tasks.entries();
   async function runJob(runner) {
-    for (const [index, { scenario, variantName }] of queue) {
-      results[index] = await runner.run(scenario, variantName);
+    for (const [index, { scenario, variantNames }] of queue) {
+      results[index] = await runner.run(scenario, variantNames);
       const { errors, layoutProblems } = results[index];
-      console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.id} (${variantName})`);
+      console.log(
+        `${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.id} (${variantNames.join(', ')})`,
+      );
       new Set([...errors, ...layoutProblems]).forEach((problem) =>
         console.log(`       ${problem}`),
       );
@@ -68,7 +71,12 @@ runCommand(async (addCleanup) => {
   addCleanup(() => browser.close());
 
   const outputDirectory = join(PROJECT_DIRECTORY, 'screenshots');
-  const runnerOptions = { target, outputDirectory, isFullHeight: options.full };
+  const runnerOptions = {
+    target,
+    outputDirectory,
+    isFullHeight: options.full,
+    deviceScaleFactor: Number(options.scale),
+  };
   const runners = Array.from({ length: Math.max(1, Number(options.jobs) || 1) }, () =>
     createRunner(browser, runnerOptions),
   );

@@ -22,6 +22,10 @@ body,
   margin: 0;
   overflow: hidden;
 }
+/* On a phone, a double tap or a drag selects nothing outside a field. */
+body {
+  user-select: none;
+}
 #app {
   display: flex;
   flex-direction: column;
@@ -157,7 +161,7 @@ pre.file-content {
   position: absolute;
   width: 100%;
   height: 100%;
-  object-fit: cover;
+  object-fit: contain;
   cursor: pointer;
 }
 

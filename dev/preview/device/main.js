@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../../../src/App';
 import { createPreviewDevice } from './createPreviewDevice';
-import { applyFontScale } from './fontScale';
+import { emulateFontScale } from './fontScale';
 import { SystemInterface } from './SystemInterface';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -14,11 +14,11 @@ async function startDevice() {
     // A phone has its fonts before the first layout.
     ...[...document.fonts].map((font) => font.load()),
   ]);
-  applyFontScale(Number(parameters.get('fontScale') ?? 1));
+  const setFontScale = emulateFontScale(Number(parameters.get('fontScale') ?? 1));
   const App = createApp(device.platform);
   systemRoot.render(<SystemInterface settings={device.settings} overlays={device.overlays} />);
   createRoot(document.getElementById('app')).render(<App />);
-  window.device = device.controls;
+  window.device = { ...device.controls, setFontScale };
 }
 
 // Two tabs on one device's storage would overwrite each other's database.

@@ -14,6 +14,14 @@ async function scorePigOffline(device) {
   await device.tap('common.back');
 }
 
+/** Makes the SQLite worker fail, and mutes the app's log of that error. Runs in the page. */
+function failDatabaseOpen() {
+  console.error = () => {};
+  Worker.prototype.postMessage = () => {
+    throw new Error('disk I/O error');
+  };
+}
+
 const signedOutScenarios = {
   async signIn(device, { capture }) {
     await device.setAirplaneMode(true);
@@ -57,6 +65,11 @@ export const scenarios = {
   ...Object.fromEntries(
     Object.entries(signedOutScenarios).map(([name, run]) => [name, { account: 'none', run }]),
   ),
+
+  openFailure: {
+    prepare: ({ page }) => page.addInitScript(failDatabaseOpen),
+    run: (device) => device.getText('account.openFailure.title').waitFor(),
+  },
 
   settings: { isFullHeight: true, run: openSettings },
 

@@ -1,5 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+import { startSession } from '../../automation/scoringSteps';
+
 const FILE_ROUTE = '**/api/ref-images/files/*';
 const DOWNLOADED_FILE_COUNT = 40;
+const SLOW_RESPONSE_MS = 5000;
 
 async function openCatalogue(device, organ = 'lung') {
   await device.tap('common.tabs.Catalogue');
@@ -85,6 +89,25 @@ export const scenarios = {
     await finishCalibration(device);
     await capture('first');
     await device.tap('calibration.again');
+  },
+
+  downloading: {
+    account: 'new',
+    prepare: interruptDownload,
+    async run(device, { page }) {
+      await openCatalogue(device, 'intestine');
+      await page.route(FILE_ROUTE, (route) =>
+        setTimeout(SLOW_RESPONSE_MS).then(() => route.continue()),
+      );
+      await device.disableIdleWait();
+      await device.tap('common.retry');
+      await device.getText('catalogue.download.downloading').waitFor();
+    },
+  },
+
+  async reference(device) {
+    await startSession(device);
+    await device.tap('scoring.reference');
   },
 
   partlyDownloaded: {
