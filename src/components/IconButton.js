@@ -1,9 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../styles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, label, color = 'text', disabled, style, ...touchableProps }) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  color = 'text',
+  disabled,
+  style,
+  ...touchableProps
+}) {
   return (
     <Touchable
       {...touchableProps}
@@ -14,7 +22,7 @@ export function IconButton({ icon, label, color = 'text', disabled, style, ...to
       <Icon name={icon} color={disabled ? 'outline' : color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { typography, useTheme } from '../styles';
 
 /** `variant` is a key of `typography`, and `color` a role of the theme. */
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -10,4 +17,4 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
-}
+});

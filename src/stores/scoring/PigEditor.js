@@ -46,6 +46,7 @@ export class PigEditor {
       isLocked: computed,
       isUntouched: computed,
       lungMethod: computed,
+      selectedLobeValue: computed,
       organStates: computedStruct,
       setSession: actionBound,
       setView: actionBound,
@@ -98,6 +99,10 @@ export class PigEditor {
   /** A stored score keeps the method that it was made with. */
   get lungMethod() {
     return this.getScore('lung')?.method ?? this.session.lungMethod;
+  }
+
+  get selectedLobeValue() {
+    return this.getScore('lung')?.lobes?.[this.selectedLobeCode];
   }
 
   get view() {

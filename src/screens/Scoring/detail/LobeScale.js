@@ -16,7 +16,7 @@ export const LobeScale = observer(function LobeScale() {
   const isCompact = useIsCompactHeight();
   const { selectedLobeCode, lungMethod } = editor;
   const { formatLobeBand } = useReferenceText(lungMethod);
-  const lobeValue = editor.getScore('lung')?.lobes?.[selectedLobeCode];
+  const { selectedLobeValue } = editor;
   const title = t(`domain.lobe.${selectedLobeCode}`);
   const selectValue = useCallback(
     (value) => editor.setLobeValue(editor.selectedLobeCode, value),
@@ -36,7 +36,7 @@ export const LobeScale = observer(function LobeScale() {
             label={String(value)}
             caption={formatLobeBand(value)}
             thumbnailHeight={isCompact ? 36 : 56}
-            isSelected={lobeValue === value}
+            isSelected={selectedLobeValue === value}
             disabled={editor.isLocked}
             onSelect={selectValue}
           />

@@ -7,10 +7,13 @@ import { findNearestLobe } from '../../../domain/findNearestLobe';
 import { LOBE_CODES, LUNG_METHODS } from '../../../domain/lungMethods';
 import lungOutline from '../../../domain/lungOutline.json';
 import { useScoring } from '../ScoringContext';
+import { useSelection } from '../useSelection';
 import { UNSCORED_MARK } from '../useLungTotalText';
 
 // Without a floor, 1% of a lobe would have the colour of a normal one.
 const MINIMUM_LESION_SEVERITY = 0.15;
+
+const selectLobeValues = (editor) => editor.getScore('lung')?.lobes;
 
 function describeLobe(value, { maximumLobeValue }) {
   if (value === undefined) {
@@ -49,7 +52,7 @@ const LobeTarget = memo(function LobeTarget({ lobeCode, value, scale, isSelected
 export const LobeSelector = observer(function LobeSelector({ height }) {
   const { editor } = useScoring();
   const { selectedLobeCode, lungMethod } = editor;
-  const lobeValues = editor.getScore('lung')?.lobes;
+  const lobeValues = useSelection(selectLobeValues);
   const scale = height / lungOutline.height;
   const lobes = Object.fromEntries(
     LOBE_CODES.map((lobeCode) => [

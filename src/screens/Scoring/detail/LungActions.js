@@ -3,11 +3,16 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LobePercentSheet } from '../LobePercentSheet';
 import { useScoring } from '../ScoringContext';
+import { useSelection } from '../useSelection';
 import { ActionTile } from './ActionTile';
+
+const selectHasScar = (editor) => Boolean(editor.getScore('lung')?.scar);
+const selectIsNotAssessable = (editor) => editor.getScore('lung')?.lobes === null;
 
 export const ScarAction = observer(function ScarAction() {
   const { t } = useTranslation();
   const { editor } = useScoring();
+  const hasScar = useSelection(selectHasScar);
   const toggleScar = useCallback(() => editor.toggleFinding('lung', 'scar'), [editor]);
   return (
     <ActionTile
@@ -15,7 +20,7 @@ export const ScarAction = observer(function ScarAction() {
       role="checkbox"
       icon="bandage"
       label={t('domain.finding.scar')}
-      isActive={Boolean(editor.getScore('lung')?.scar)}
+      isActive={hasScar}
       disabled={editor.isLocked}
       onPress={toggleScar}
     />
@@ -24,6 +29,7 @@ export const ScarAction = observer(function ScarAction() {
 
 export const NotAssessableAction = observer(function NotAssessableAction() {
   const { t } = useTranslation();
+  const isNotAssessable = useSelection(selectIsNotAssessable);
   const { editor } = useScoring();
   return (
     <ActionTile
@@ -32,7 +38,7 @@ export const NotAssessableAction = observer(function NotAssessableAction() {
       icon="cancel"
       label={t('scoring.notAssessable')}
       aria-label={t('domain.lobesNotAssessable')}
-      isActive={editor.getScore('lung')?.lobes === null}
+      isActive={isNotAssessable}
       disabled={editor.isLocked}
       onPress={editor.toggleLobesAssessable}
     />
@@ -55,7 +61,7 @@ export const ExactPercentAction = observer(function ExactPercentAction() {
       {isOpen && (
         <LobePercentSheet
           lobeCode={editor.selectedLobeCode}
-          value={editor.getScore('lung')?.lobes?.[editor.selectedLobeCode]}
+          value={editor.selectedLobeValue}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../styles';
-import { useScoring } from '../ScoringContext';
 import { useLungTotalText } from '../useLungTotalText';
 
 export const LungTotal = observer(function LungTotal() {
   const { t } = useTranslation();
-  const { editor } = useScoring();
-  const total = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const total = useLungTotalText();
   const noteProps = { variant: 'secondary', color: 'textSecondary', maxFontSizeMultiplier: 1 };
   return (
     <View accessible role="status" aria-label={total.label} style={styles.total}>
@@ -26,6 +24,15 @@ export const LungTotal = observer(function LungTotal() {
 });
 
 const styles = StyleSheet.create({
-  total: { pointerEvents: 'none' },
+  // Fixed and out of the flow, so that a new total does not lay out the rest of the screen.
+  total: {
+    position: 'absolute',
+    top: 6,
+    left: spacing.md,
+    width: 120,
+    height: 66,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginVertical: -3 },
 });

@@ -3,15 +3,18 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLEURISY_GRADES } from '../../../domain/organs';
 import { useScoring } from '../ScoringContext';
+import { useSelection } from '../useSelection';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
 import { useIsCompactHeight } from './useIsCompactHeight';
+
+const selectPleurisy = (editor) => editor.getScore('lung')?.pleurisy;
 
 export const PleurisyScale = observer(function PleurisyScale() {
   const { t } = useTranslation();
   const { editor } = useScoring();
   const isCompact = useIsCompactHeight();
-  const pleurisy = editor.getScore('lung')?.pleurisy;
+  const pleurisy = useSelection(selectPleurisy);
   const title = t('domain.finding.pleurisy');
   const selectGrade = useCallback(
     (grade) => editor.changeScore('lung', { pleurisy: grade }),

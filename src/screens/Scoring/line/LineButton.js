@@ -56,7 +56,8 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  activeFace: { borderColor: colors.text, borderWidth: 2 },
+  // A shadow thickens the border without a new layout.
+  activeFace: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   disabledFace: { opacity: 0.45 },
   longWord: { fontSize: 11, letterSpacing: -0.2 },
 }));

@@ -11,21 +11,22 @@ export const LINE_TOTAL_HEIGHT = 28;
 
 export const LineTotal = observer(function LineTotal() {
   const { t } = useTranslation();
-  const { editor } = useScoring();
-  const total = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const total = useLungTotalText();
   const noteProps = { variant: 'secondary', color: 'textSecondary', maxFontSizeMultiplier: 1 };
   return (
-    <View accessible role="status" aria-label={total.label} style={styles.total}>
-      <Text {...noteProps} style={styles.totalLabel}>
-        {t('scoring.total')}
-      </Text>
-      <Text variant="figureSmall" maxFontSizeMultiplier={1}>
-        {total.value}
-      </Text>
-      <Text {...noteProps}>{total.maximum}</Text>
-      <Text {...noteProps} style={styles.estimate}>
-        {total.estimate}
-      </Text>
+    <View style={styles.totalSlot}>
+      <View accessible role="status" aria-label={total.label} style={styles.total}>
+        <Text {...noteProps} style={styles.totalLabel}>
+          {t('scoring.total')}
+        </Text>
+        <Text variant="figureSmall" maxFontSizeMultiplier={1}>
+          {total.value}
+        </Text>
+        <Text {...noteProps}>{total.maximum}</Text>
+        <Text {...noteProps} style={styles.estimate}>
+          {total.estimate}
+        </Text>
+      </View>
     </View>
   );
 });
@@ -34,7 +35,7 @@ export const LineTotal = observer(function LineTotal() {
 export const LinePageTabs = observer(function LinePageTabs() {
   const { t } = useTranslation();
   const { editor } = useScoring();
-  const { value, maximum = '' } = useLungTotalText(editor.getScore('lung'), editor.lungMethod);
+  const { value, maximum = '' } = useLungTotalText();
   const otherOrgan = editor.session.organs.find((organ) => organ !== 'lung');
   return (
     <SegmentedControl
@@ -50,7 +51,13 @@ export const LinePageTabs = observer(function LinePageTabs() {
 });
 
 const styles = StyleSheet.create({
+  totalSlot: { height: LINE_TOTAL_HEIGHT },
+  // Fixed and out of the flow, so that a new total does not lay out the grid.
   total: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    overflow: 'hidden',
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: spacing.xs,

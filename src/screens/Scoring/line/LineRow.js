@@ -9,6 +9,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import { createStylesHook, sizes } from '../../../styles';
 import { LobePercentSheet } from '../LobePercentSheet';
 import { useScoring } from '../ScoringContext';
+import { useSelection } from '../useSelection';
 import { LineButton } from './LineButton';
 
 const RowLabel = memo(function RowLabel({ label, isUnscored }) {
@@ -54,18 +55,29 @@ const PercentLabel = memo(function PercentLabel({ lobeCode, value, disabled, ...
   );
 });
 
+function getRowState(editor, { organ, buttons, isLobe, percentLobeCode }) {
+  const score = editor.getScore(organ);
+  return {
+    isUnscored: editor.skippedOrgans.includes(organ) || Boolean(isLobe && score?.lobes === null),
+    percent: score?.lobes?.[percentLobeCode] ?? 0,
+    buttonStates: buttons.map((button) => ({
+      isActive: score !== null && button.isActive(score),
+      disabled: editor.isLocked || button.isAvailable?.(score) === false,
+    })),
+  };
+}
+
 export const LineRow = observer(function LineRow({ row, isFirst }) {
   const styles = useStyles();
   const { editor } = useScoring();
-  const { organ, label, buttons, percentLobeCode } = row;
-  const score = editor.getScore(organ);
-  const isUnscored = editor.skippedOrgans.includes(organ) || (row.isLobe && score?.lobes === null);
+  const { label, buttons, percentLobeCode } = row;
+  const { isUnscored, percent, buttonStates } = useSelection(getRowState, row);
   return (
     <View style={[styles.row, row.startsGroup && !isFirst && styles.groupStart]}>
       {percentLobeCode ? (
         <PercentLabel
           lobeCode={percentLobeCode}
-          value={score?.lobes?.[percentLobeCode] ?? 0}
+          value={percent}
           label={label}
           isUnscored={isUnscored}
           disabled={editor.isLocked}
@@ -75,13 +87,8 @@ export const LineRow = observer(function LineRow({ row, isFirst }) {
           <RowLabel label={label} isUnscored={isUnscored} />
         </View>
       )}
-      {buttons.map((button) => (
-        <LineButton
-          key={button.accessibleName}
-          button={button}
-          isActive={score !== null && button.isActive(score)}
-          disabled={editor.isLocked || button.isAvailable?.(score) === false}
-        />
+      {buttons.map((button, index) => (
+        <LineButton key={button.accessibleName} button={button} {...buttonStates[index]} />
       ))}
     </View>
   );
