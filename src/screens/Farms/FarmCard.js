@@ -58,11 +58,9 @@ export function FarmCard({ farm }) {
         </View>
         <View style={styles.texts}>
           <Text variant="subheading">{farm.name}</Text>
-          {facts.map((fact) => (
-            <Text key={fact} variant="secondary" color="textSecondary">
-              {fact}
-            </Text>
-          ))}
+          <Text variant="secondary" color="textSecondary">
+            {facts.join('\n')}
+          </Text>
           <View style={styles.badges}>
             <RoleBadge farmRole={farmRole} />
             {badges.map((badge) => (
