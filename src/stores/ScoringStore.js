@@ -89,9 +89,10 @@ export class ScoringStore {
     return this.#openCount;
   }
 
-  #saveTarget(target) {
+  /** A failure only costs the reopening after a kill, so it must not stop scoring. */
+  async #saveTarget(target) {
     this.interruptedTarget = target;
-    return this.#workspace.userStorage.setJson(TARGET_KEY, target);
+    await Promise.allSettled([this.#workspace.userStorage.setJson(TARGET_KEY, target)]);
   }
 
   async #readRecords({ sessionId, pigId }) {

@@ -62,3 +62,28 @@ test('correcting one pig leaves the position in the batch unchanged', async () =
   await listStoredPigs();
   expect(await workspace.pigRepository.getPosition(sessionId)).toMatchObject({ pigNo: 3 });
 });
+
+describe('a pig whose scores have not been pulled yet', () => {
+  const pigs = [{ scores: {} }];
+
+  test('is not deleted by opening it', async () => {
+    const { workspace, sessionId, listStoredPigs } = await openScoring({ pigs });
+    const [pig] = await listStoredPigs();
+    await workspace.scoringStore.open({ sessionId, pigId: pig.id });
+    expect(await listStoredPigs()).toHaveLength(1);
+  });
+
+  test('is not deleted by passing it', async () => {
+    const { navigator, advance, listStoredPigs } = await openScoring({ pigs });
+    await navigator.goToPreviousPig();
+    await advance('goToNextPig');
+    expect(await listStoredPigs()).toHaveLength(1);
+  });
+});
+
+test('scoring opens although its target cannot be saved', async () => {
+  const { workspace, sessionId } = await openScoring();
+  jest.spyOn(workspace.userStorage, 'setJson').mockRejectedValueOnce(new Error('disk is full'));
+  await workspace.scoringStore.open({ sessionId });
+  expect(workspace.scoringStore.scoring.editor.pigNo).toBe(1);
+});

@@ -30,7 +30,7 @@ function Key({ label, icon, onPress }) {
   );
 }
 
-/** A keypad for gloved hands. The first digit replaces `initialValue`. */
+/** A keypad for gloved hands. The first digit replaces `initialValue`, or a refused number. */
 export function NumberPadSheet({ title, initialValue, limits, validate, onSubmit, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -55,7 +55,7 @@ export function NumberPadSheet({ title, initialValue, limits, validate, onSubmit
   }
 
   const renderDigit = (digit) => (
-    <Key key={digit} label={digit} onPress={() => changeDigits(digits + digit)} />
+    <Key key={digit} label={digit} onPress={() => changeDigits(error ? digit : digits + digit)} />
   );
 
   return (

@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
     paddingLeft: spacing.xs,
+
     paddingRight: spacing.sm,
   },
   singlePigBar: { paddingLeft: spacing.lg },

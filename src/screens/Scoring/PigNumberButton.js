@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -28,19 +28,21 @@ export const PigNumberButton = observer(function PigNumberButton() {
         onPress={() => setIsEditing(true)}
         style={styles.button}
       >
-        <Text
-          variant={pigNo > LARGEST_SHORT_NUMBER ? 'label' : 'heading'}
-          maxFontSizeMultiplier={1}
-        >
-          {t('scoring.pig')}
-        </Text>
-        <Text
-          variant={pigNo > LARGEST_MEDIUM_NUMBER ? 'figureSmall' : 'figure'}
-          maxFontSizeMultiplier={1}
-        >
-          {pigNo}
-        </Text>
-        {!isLocked && <Icon name="pencil-outline" size={15} />}
+        <View style={styles.row}>
+          <Text
+            variant={pigNo > LARGEST_SHORT_NUMBER ? 'label' : 'heading'}
+            maxFontSizeMultiplier={1}
+          >
+            {t('scoring.pig')}
+          </Text>
+          <Text
+            variant={pigNo > LARGEST_MEDIUM_NUMBER ? 'figureSmall' : 'figure'}
+            maxFontSizeMultiplier={1}
+          >
+            {pigNo}
+          </Text>
+          {!isLocked && <Icon name="pencil-outline" size={15} />}
+        </View>
       </Touchable>
       {isEditing && (
         <NumberPadSheet
@@ -59,12 +61,6 @@ export const PigNumberButton = observer(function PigNumberButton() {
 });
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: spacing.xs,
-    height: sizes.touchTarget,
-    paddingTop: 6,
-  },
+  button: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

@@ -24,6 +24,7 @@ const FinishButton = memo(function FinishButton({ sessionId }) {
 
   return (
     <Button
+      isFixedLayout
       variant="secondary"
       size="small"
       label={t('scoring.finish')}

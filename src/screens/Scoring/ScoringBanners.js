@@ -37,7 +37,7 @@ export const ScoringBanners = observer(function ScoringBanners() {
     },
   ];
   const banner = banners.find(Boolean);
-  return banner ? <Banner {...banner} style={styles.banner} /> : null;
+  return banner ? <Banner isFixedLayout {...banner} style={styles.banner} /> : null;
 });
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { action, compareStructural, makeObservable, observable, observableRef } from 'mobx';
 import { PigNumberIndex } from '../../domain/PigNumberIndex';
 import { createBlankPig, isPigBlank } from '../../domain/pigs';
+import { toTimeOrderedUuid } from '../../domain/timeOrderedUuid';
 import { UndoHistory } from './UndoHistory';
 
 /** The pig on the screen and its stored copy. A pig is stored only while it is not blank. */
@@ -12,11 +13,11 @@ export class OpenPig {
 
   #storedPig = null;
   #sessionId;
-  #createUuid;
+  #createPigId;
 
   constructor({ sessionId, createUuid }) {
     this.#sessionId = sessionId;
-    this.#createUuid = createUuid;
+    this.#createPigId = () => toTimeOrderedUuid(createUuid(), Date.now());
     makeObservable(this, {
       pig: observableRef,
       pigCount: observable,
@@ -42,7 +43,7 @@ export class OpenPig {
   /** Opens a blank pig with `preferredPigNo`, or with the next number if that one is in use. */
   showBlankPig(preferredPigNo) {
     const pigNo = this.numbers.findNextNumber(preferredPigNo - 1) ?? preferredPigNo;
-    this.pig = createBlankPig({ id: this.#createUuid(), sessionId: this.#sessionId, pigNo });
+    this.pig = createBlankPig({ id: this.#createPigId(), sessionId: this.#sessionId, pigNo });
     this.#storedPig = null;
   }
 
@@ -64,7 +65,9 @@ export class OpenPig {
   /** Shows `pig`, and returns the changes that bring the database up to date with it. */
   changePig(pig) {
     const before = this.#storedPig;
-    const after = isPigBlank(pig) ? null : pig;
+    // A stored pig that is blank already is one whose scores sync has yet to bring.
+    const isAwaitingScores = before !== null && isPigBlank(before);
+    const after = isPigBlank(pig) && !isAwaitingScores ? null : pig;
     if (after) {
       this.showStoredPig(after);
       this.numbers.addPig(after);
@@ -80,7 +83,7 @@ export class OpenPig {
 
   /** Deleting a pig is final on every device, so its id cannot be stored again. */
   #renewId(pig) {
-    this.pig = { ...pig, id: this.#createUuid() };
+    this.pig = { ...pig, id: this.#createPigId() };
     this.#storedPig = null;
     this.history.replacePigId(pig.id, this.pig.id);
   }

@@ -5,6 +5,14 @@ import { ORGANS } from '../../domain/organs';
 import { listScoredOrgans } from '../../domain/pigs';
 
 describe('advancing', () => {
+  test('the ids of pigs sort in the order of their entry', async () => {
+    const { advance, listStoredPigs } = await openScoring();
+    for (let count = 0; count < 10; count += 1) advance();
+    const ids = (await listStoredPigs()).map((pig) => pig.id);
+    expect(ids).toHaveLength(10);
+    expect([...ids].sort()).toEqual(ids);
+  });
+
   test('"All normal, next" records the organs of the session and no others', async () => {
     const { advance, listStoredPigs } = await openScoring({ organs: ['lung', 'liver'] });
     advance();

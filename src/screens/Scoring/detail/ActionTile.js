@@ -52,7 +52,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  compact: { width: 70, height: 54 },
+  compact: { width: 74, height: 54 },
   wide: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   active: { backgroundColor: colors.primary, borderColor: colors.primary },
   disabled: { opacity: 0.5 },

@@ -4,16 +4,19 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { createStylesHook, radius, spacing } from '../../../styles';
+import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../../styles';
 import { ReferenceThumbnail } from '../../shared/ReferenceThumbnail';
 import { useScoring } from '../ScoringContext';
+import { useHeightClass } from './useHeightClass';
 
+const THUMBNAIL_SIZES = { compact: 42, regular: 60, tall: 112 };
 const THUMBNAIL_SCALES = { heart: 'heartFinding', liver: 'liverFinding' };
 
 export const FindingRow = memo(function FindingRow({ organ, finding, isChecked, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { editor } = useScoring();
+  const thumbnailSize = THUMBNAIL_SIZES[useHeightClass()];
   const name = t(`domain.finding.${finding}`);
   return (
     <Touchable
@@ -27,11 +30,17 @@ export const FindingRow = memo(function FindingRow({ organ, finding, isChecked, 
       <ReferenceThumbnail
         scale={THUMBNAIL_SCALES[organ]}
         value={finding}
-        style={styles.thumbnail}
+        style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}
       />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+          {name}
+        </Text>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          color="textSecondary"
+        >
           {t(`scoring.findingHint.${finding}`)}
         </Text>
       </View>
@@ -57,6 +66,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.card,
   },
   checkedRow: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
-  thumbnail: { width: 60, height: 60, borderRadius: radius.badge, overflow: 'hidden' },
+  thumbnail: { borderRadius: radius.badge, overflow: 'hidden' },
   texts: { flex: 1 },
 }));

@@ -10,8 +10,10 @@ import { FindingRow } from './FindingRow';
 import { OrganPanel } from './OrganPanel';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useHeightClass } from './useHeightClass';
 import { useScaleNote } from './useScaleNote';
+
+const THUMBNAIL_HEIGHTS = { compact: 44, regular: 96, tall: 200 };
 
 const OtherNoteAction = observer(function OtherNoteAction() {
   const { t } = useTranslation();
@@ -46,7 +48,7 @@ export const HeartPanel = observer(function HeartPanel() {
   const { t } = useTranslation();
   const { editor } = useScoring();
   const score = editor.getScore('heart');
-  const isCompact = useIsCompactHeight();
+  const heightClass = useHeightClass();
   const hasFinding = score?.severity > 0;
   const severityTitle = t('scoring.severity');
   return (
@@ -80,7 +82,7 @@ export const HeartPanel = observer(function HeartPanel() {
               groupName={severityTitle}
               label={String(severity)}
               caption={t(`domain.heartSeverity.${severity}`)}
-              thumbnailHeight={isCompact ? 40 : 96}
+              thumbnailHeight={THUMBNAIL_HEIGHTS[heightClass]}
               isSelected={score?.severity === severity}
               disabled={editor.isLocked || (severity > 0 && !hasFinding)}
               onSelect={editor.setHeartSeverity}

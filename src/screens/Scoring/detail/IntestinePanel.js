@@ -7,15 +7,17 @@ import { useScoring } from '../ScoringContext';
 import { OrganPanel } from './OrganPanel';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useHeightClass } from './useHeightClass';
 import { useScaleNote } from './useScaleNote';
+
+const THUMBNAIL_HEIGHTS = { compact: 56, regular: 128, tall: 260 };
 
 const GRADE_ROWS = [ILEITIS_GRADES.slice(0, 2), ILEITIS_GRADES.slice(2)];
 
 export const IntestinePanel = observer(function IntestinePanel() {
   const { t } = useTranslation();
   const { editor } = useScoring();
-  const isCompact = useIsCompactHeight();
+  const heightClass = useHeightClass();
   const score = editor.getScore('intestine');
   const isAffected = score?.ileitisGrade > 0;
   const title = t('domain.finding.ileitis');
@@ -32,7 +34,7 @@ export const IntestinePanel = observer(function IntestinePanel() {
       groupName={title}
       label={String(grade)}
       caption={t(`scoring.ileitisGrade.${grade}`)}
-      thumbnailHeight={isCompact ? 52 : 128}
+      thumbnailHeight={THUMBNAIL_HEIGHTS[heightClass]}
       isSelected={score?.ileitisGrade === grade}
       disabled={editor.isLocked}
       onSelect={selectGrade}

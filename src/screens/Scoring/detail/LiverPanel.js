@@ -8,13 +8,15 @@ import { FindingRow } from './FindingRow';
 import { OrganPanel } from './OrganPanel';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useHeightClass } from './useHeightClass';
 import { useScaleNote } from './useScaleNote';
+
+const THUMBNAIL_HEIGHTS = { compact: 72, regular: 112, tall: 200 };
 
 export const LiverPanel = observer(function LiverPanel() {
   const { t } = useTranslation();
   const { editor } = useScoring();
-  const isCompact = useIsCompactHeight();
+  const heightClass = useHeightClass();
   const score = editor.getScore('liver');
   const title = t('domain.finding.milkSpots');
   const selectBand = useCallback(
@@ -32,7 +34,7 @@ export const LiverPanel = observer(function LiverPanel() {
               value={band}
               groupName={title}
               label={t(`domain.milkSpotBand.${band}`)}
-              thumbnailHeight={isCompact ? 64 : 112}
+              thumbnailHeight={THUMBNAIL_HEIGHTS[heightClass]}
               isSelected={score?.milkSpotBand === band}
               disabled={editor.isLocked}
               onSelect={selectBand}
@@ -40,7 +42,9 @@ export const LiverPanel = observer(function LiverPanel() {
           ))}
         </ScaleRow>
       </ScaleGroup>
-      {!isCompact && <Banner icon="lightbulb-on-outline" message={t('scoring.milkSpotsHint')} />}
+      {heightClass !== 'compact' && (
+        <Banner isFixedLayout icon="lightbulb-on-outline" message={t('scoring.milkSpotsHint')} />
+      )}
       <ScaleGroup role="group" title={t('scoring.otherFindings')}>
         {LIVER_FLAGS.map((finding) => (
           <FindingRow

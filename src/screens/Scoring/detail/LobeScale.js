@@ -6,14 +6,16 @@ import { useReferenceText } from '../../../i18n/referenceText';
 import { useScoring } from '../ScoringContext';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useHeightClass } from './useHeightClass';
 import { useScaleNote } from './useScaleNote';
+
+const THUMBNAIL_HEIGHTS = { compact: 36, regular: 56, tall: 104 };
 
 /** The score buttons of the selected lobe. */
 export const LobeScale = observer(function LobeScale() {
   const { t } = useTranslation();
   const { editor } = useScoring();
-  const isCompact = useIsCompactHeight();
+  const heightClass = useHeightClass();
   const { selectedLobeCode, lungMethod } = editor;
   const { formatLobeBand } = useReferenceText(lungMethod);
   const { selectedLobeValue } = editor;
@@ -35,7 +37,7 @@ export const LobeScale = observer(function LobeScale() {
             groupName={title}
             label={String(value)}
             caption={formatLobeBand(value)}
-            thumbnailHeight={isCompact ? 36 : 56}
+            thumbnailHeight={THUMBNAIL_HEIGHTS[heightClass]}
             isSelected={selectedLobeValue === value}
             disabled={editor.isLocked}
             onSelect={selectValue}

@@ -13,6 +13,7 @@ import { LungTotal } from './LungTotal';
 import { NoteAction, NotScoredAction } from './OrganActions';
 
 const MINIMUM_HEIGHT = 184;
+const ESTIMATE_MINIMUM_HEIGHT = 196;
 // The tiles overlap the diagram's empty corners, but must stay clear of the caudal lobes.
 const SIDE_CLEARANCE = 52;
 
@@ -45,7 +46,7 @@ export const LungStage = observer(function LungStage() {
           </View>
         </View>
         <View style={styles.side}>
-          <LungTotal />
+          <LungTotal hasEstimate={diagramHeight >= ESTIMATE_MINIMUM_HEIGHT} />
           <View style={styles.tiles}>
             <ScarAction />
             <NoteAction isCompact />

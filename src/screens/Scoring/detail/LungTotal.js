@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { spacing } from '../../../styles';
 import { useLungTotalText } from '../useLungTotalText';
 
-export const LungTotal = observer(function LungTotal() {
+export const LungTotal = observer(function LungTotal({ hasEstimate }) {
   const { t } = useTranslation();
   const total = useLungTotalText();
   const noteProps = { variant: 'secondary', color: 'textSecondary', maxFontSizeMultiplier: 1 };
@@ -18,7 +18,7 @@ export const LungTotal = observer(function LungTotal() {
         </Text>
         <Text {...noteProps}>{total.maximum}</Text>
       </View>
-      <Text {...noteProps}>{total.estimate}</Text>
+      {hasEstimate && <Text {...noteProps}>{total.estimate}</Text>}
     </View>
   );
 });

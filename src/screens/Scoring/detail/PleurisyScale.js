@@ -6,14 +6,16 @@ import { useScoring } from '../ScoringContext';
 import { useSelection } from '../useSelection';
 import { ScaleGroup, ScaleRow } from './ScaleGroup';
 import { ScoreButton } from './ScoreButton';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useHeightClass } from './useHeightClass';
+
+const THUMBNAIL_HEIGHTS = { regular: 40, tall: 104 };
 
 const selectPleurisy = (editor) => editor.getScore('lung')?.pleurisy;
 
 export const PleurisyScale = observer(function PleurisyScale() {
   const { t } = useTranslation();
   const { editor } = useScoring();
-  const isCompact = useIsCompactHeight();
+  const heightClass = useHeightClass();
   const pleurisy = useSelection(selectPleurisy);
   const title = t('domain.finding.pleurisy');
   const selectGrade = useCallback(
@@ -33,7 +35,7 @@ export const PleurisyScale = observer(function PleurisyScale() {
             value={grade}
             groupName={title}
             label={String(grade)}
-            thumbnailHeight={isCompact ? undefined : 40}
+            thumbnailHeight={THUMBNAIL_HEIGHTS[heightClass]}
             isSelected={pleurisy === grade}
             disabled={editor.isLocked}
             onSelect={selectGrade}
