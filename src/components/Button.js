@@ -1,5 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing, useTheme } from '../styles';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  useIsTextEnlarged,
+  useTheme,
+} from '../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,11 +27,15 @@ function getColorRoles(variant, isDisabled) {
     : roles;
 }
 
-/** `variant` is a key of `VARIANTS`; `size` is `small`, `regular` or `large`. */
+/**
+ * `variant` is a key of `VARIANTS`; `size` is `small`, `regular` or `large`. `isFixedLayout` limits
+ * the label's growth, for a button in a bar that cannot scroll.
+ */
 export function Button({
   label,
   variant = 'primary',
   size = 'regular',
+  isFixedLayout = size === 'large',
   icon,
   trailingIcon,
   isLoading = false,
@@ -34,6 +45,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { background, content, border } = getColorRoles(variant, disabled);
+  const isTextEnlarged = useIsTextEnlarged();
   const colorStyle = {
     backgroundColor: colors[background],
     borderColor: colors[border] ?? 'transparent',
@@ -47,12 +59,12 @@ export function Button({
       style={[styles.button, styles[size], colorStyle, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
+      {icon && !isTextEnlarged && !isLoading && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={size === 'small' ? 'label' : 'bodyStrong'}
         color={content}
         align="center"
-        maxFontSizeMultiplier={size === 'large' ? FIXED_LAYOUT_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={isFixedLayout ? FIXED_LAYOUT_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },
   note: { maxWidth: '45%' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { createStylesHook, radius, spacing } from '../styles';
+import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../styles';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -25,7 +25,7 @@ export function ConfirmDialog({
     <Overlay onClose={onCancel} style={styles.overlay}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>
@@ -58,6 +58,8 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.xl,
     padding: spacing.xl,
     backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderWidth: 1,
     borderRadius: radius.sheet,
   },
   content: { gap: spacing.md },

@@ -55,7 +55,12 @@ export const useFieldStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  valueBox: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  valueBox: {
+    gap: 2,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   value: { flex: 1 },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radius, sizes, spacing } from '../styles';
+import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing } from '../styles';
 import { Icon } from './Icon';
 import { OptionPicker } from './OptionPicker';
 import { Text } from './Text';
@@ -16,7 +16,12 @@ export function FilterChip({ label, options, value, onChange }) {
       style={styles.target}
     >
       <View style={styles.chip}>
-        <Text variant="label" numberOfLines={1} style={styles.text}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          style={styles.text}
+        >
           {options.find((option) => option.value === value)?.label}
         </Text>
         <Icon name="chevron-down" size={18} color="text" />

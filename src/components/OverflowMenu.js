@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Menu } from 'react-native-material-menu';
-import { createStylesHook, radius, sizes, spacing } from '../styles';
+import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing } from '../styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ import { Touchable } from './Touchable';
 
 const ANIMATION_DURATION_MS = 120;
 // iOS drops a modal that opens while the menu's own modal is still closing.
-const ACTION_DELAY_MS = 2 * ANIMATION_DURATION_MS;
+const ACTION_DELAY_MS = 240;
 
 /** `items` are `{ label, icon, isDanger, onPress }`. */
 export function OverflowMenu({ items, label }) {
@@ -22,35 +23,42 @@ export function OverflowMenu({ items, label }) {
     setTimeout(item.onPress, ACTION_DELAY_MS);
   }
 
+  // The menu is unmounted, not hidden: one that is hidden while it opens reappears for good.
   return (
-    <Menu
-      visible={isOpen}
-      animationDuration={ANIMATION_DURATION_MS}
-      onRequestClose={() => setIsOpen(false)}
-      style={styles.menu}
-      anchor={
-        <IconButton
-          icon="dots-vertical"
-          label={label ?? t('common.moreActions')}
-          onPress={() => setIsOpen(true)}
-        />
-      }
-    >
-      {items.map((item) => (
-        <Touchable
-          key={item.label}
-          role="menuitem"
-          aria-label={item.label}
-          onPress={() => selectItem(item)}
-          style={styles.item}
+    <View>
+      {isOpen && (
+        <Menu
+          visible
+          animationDuration={ANIMATION_DURATION_MS}
+          onRequestClose={() => setIsOpen(false)}
+          style={styles.menu}
         >
-          <Icon name={item.icon} size={22} color={item.isDanger ? 'danger' : 'textSecondary'} />
-          <Text color={item.isDanger ? 'danger' : 'text'} style={styles.label}>
-            {item.label}
-          </Text>
-        </Touchable>
-      ))}
-    </Menu>
+          {items.map((item) => (
+            <Touchable
+              key={item.label}
+              role="menuitem"
+              aria-label={item.label}
+              onPress={() => selectItem(item)}
+              style={styles.item}
+            >
+              <Icon name={item.icon} size={22} color={item.isDanger ? 'danger' : 'textSecondary'} />
+              <Text
+                color={item.isDanger ? 'danger' : 'text'}
+                maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+                style={styles.label}
+              >
+                {item.label}
+              </Text>
+            </Touchable>
+          ))}
+        </Menu>
+      )}
+      <IconButton
+        icon="dots-vertical"
+        label={label ?? t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+    </View>
   );
 }
 

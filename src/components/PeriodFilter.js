@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createPeriod, PERIOD_MONTH_COUNTS } from '../domain/periods';
 import { spacing } from '../styles';
 import { DateField } from './DateField';
+import { FieldRow } from './FieldRow';
 import { FilterChip } from './FilterChip';
 
 export function PeriodChip({ period, onChange }) {
@@ -38,24 +39,17 @@ export function CustomPeriodFields({ period, onChange }) {
   const changeToDate = (date) =>
     onChange({ ...period, fromDate: date < fromDate ? date : fromDate, toDate: date });
   return (
-    <View style={styles.dates}>
+    <FieldRow style={styles.dates}>
       <DateField
         label={t('results.dashboard.fromDate')}
         value={fromDate}
         onChange={changeFromDate}
-        style={styles.date}
       />
-      <DateField
-        label={t('results.dashboard.toDate')}
-        value={toDate}
-        onChange={changeToDate}
-        style={styles.date}
-      />
-    </View>
+      <DateField label={t('results.dashboard.toDate')} value={toDate} onChange={changeToDate} />
+    </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
-  date: { flexGrow: 1, flexBasis: 150 },
+  dates: { marginBottom: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStylesHook, spacing } from '../styles';
+import { Divider } from './Divider';
 
 /** The padding and width of a screen's content, for the `contentContainerStyle` of a list. */
 export const screenContentStyle = {
@@ -38,7 +39,12 @@ export function Screen({ header, footer, isScrollable = true, children }) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <>
+            <Divider />
+            <View style={styles.footer}>{footer}</View>
+          </>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentColumn, createStylesHook, radius, spacing } from '../styles';
+import {
+  contentColumn,
+  createStylesHook,
+  FIXED_LAYOUT_FONT_SCALE,
+  radius,
+  spacing,
+} from '../styles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -15,7 +21,12 @@ export function Sheet({ title, footer, onClose, children }) {
     <Overlay onClose={onClose} style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -35,6 +46,9 @@ const useStyles = createStylesHook((colors) => ({
     ...contentColumn,
     flexShrink: 1,
     backgroundColor: colors.background,
+    // In the dark theme the scrim alone does not set the sheet apart.
+    borderColor: colors.divider,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

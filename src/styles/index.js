@@ -3,3 +3,4 @@ export { getSeverityColors } from './severity';
 export { darkTheme, lightTheme } from './themes';
 export { FIXED_LAYOUT_FONT_SCALE, fonts, typography } from './typography';
 export { createStylesHook, ThemeContext, useTheme } from './useTheme';
+export { useIsTextEnlarged } from './useIsTextEnlarged';

@@ -9,6 +9,7 @@ const MAXIMUM_INLINE_COLUMNS = 3;
 const MAXIMUM_INLINE_FONT_SCALE = 1.1;
 /** The screen width that a column needs at the normal text size. */
 const COLUMN_WIDTH = 60;
+const VALUE_WIDTH = 46;
 const NO_VALUE = '–';
 
 /**
@@ -64,8 +65,10 @@ function ResultValue({ result, isShaded, cellTextProps }) {
   const styles = useStyles();
   const { formatValue } = useResultText();
   const shade = isShaded ? getSeverityColors(result.value) : null;
+  const textScale = Math.min(useWindowDimensions().fontScale, cellTextProps.maxFontSizeMultiplier);
+  const boxStyle = { minWidth: VALUE_WIDTH * textScale, backgroundColor: shade?.fill };
   return (
-    <View style={[styles.valueBox, shade && { backgroundColor: shade.fill }]}>
+    <View style={[styles.valueBox, boxStyle]}>
       <Text
         {...cellTextProps}
         variant="label"
@@ -153,7 +156,6 @@ const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, minWidth: 0 },
   valueBox: {
     alignSelf: 'center',
-    minWidth: 46,
     paddingHorizontal: 2,
     marginBottom: 2,
     borderRadius: radius.badge,

@@ -11,6 +11,7 @@ import {
   MAXIMUM_COMPARED_SESSIONS,
   MINIMUM_COMPARED_SESSIONS,
   resolveSelection,
+  sortByDate,
 } from '../../domain/comparison';
 import { useFormatters } from '../../i18n/formatters';
 import { ComparisonPreview } from './ComparisonPreview';
@@ -49,9 +50,10 @@ export function CompareCard({ entries, points, metricId }) {
   const defaultIds = points.slice(-MINIMUM_COMPARED_SESSIONS).map(getSessionId);
   const selection = resolveSelection(entries, chosenIds ?? defaultIds);
   const selectedIds = selection.map(getSessionId);
-  const visibleEntries = entries.filter(
-    (entry, index) => index < rowCount || selection.includes(entry),
-  );
+  // The order of the trend, newest first, so that both agree on the latest batch of a day.
+  const visibleEntries = sortByDate(entries)
+    .reverse()
+    .filter((entry, index) => index < rowCount || selection.includes(entry));
   const hiddenCount = entries.length - visibleEntries.length;
 
   function renderChoice(entry) {

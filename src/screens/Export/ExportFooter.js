@@ -39,7 +39,7 @@ export const ExportFooter = observer(function ExportFooterView({ store, sessions
   const hasSelection = sessions.length > 0;
   return (
     <>
-      {exportAction.error && <Banner tone="danger" message={t('export.failed')} />}
+      {exportAction.error && <Banner isFixedLayout tone="danger" message={t('export.failed')} />}
       <Caption>
         {hasSelection
           ? `${t('domain.pigCount', { count: countPigs(sessions) })} · ${t(`export.format.${store.format}.name`)}`

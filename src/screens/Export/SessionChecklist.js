@@ -87,7 +87,6 @@ const useStyles = createStylesHook((colors) => ({
   sessionsHeading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   row: {
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
     borderColor: colors.divider,
     borderWidth: 1,

@@ -1,17 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { getSessionTitle } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
-import { createStylesHook, radius, spacing } from '../../styles';
+import { createStylesHook, radius, spacing, useIsTextEnlarged } from '../../styles';
+
+// On a narrower screen the full-size logo would wrap the button's label.
+const FULL_LOGO_SCREEN_WIDTH = 390;
 
 export function DraftCard({ session, pigNo }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextEnlarged = useIsTextEnlarged();
+  const logoHeight = useWindowDimensions().width < FULL_LOGO_SCREEN_WIDTH ? 80 : 112;
   return (
     <View style={styles.card}>
       <View style={styles.texts}>
@@ -32,9 +37,11 @@ export function DraftCard({ session, pigNo }) {
           style={styles.button}
         />
       </View>
-      <View aria-hidden>
-        <Logo height={112} />
-      </View>
+      {!isTextEnlarged && (
+        <View aria-hidden>
+          <Logo height={logoHeight} />
+        </View>
+      )}
     </View>
   );
 }

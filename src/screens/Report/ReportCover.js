@@ -54,6 +54,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
-  fact: { maxWidth: '100%' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  // Facts line up in two columns. One that is wider than a column takes a whole line.
+  fact: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
 }));

@@ -33,6 +33,7 @@ export const ReportFooter = observer(function ReportFooterView({ store, report }
     <>
       {count > 0 && (
         <Banner
+          isFixedLayout
           tone="warning"
           message={t('report.missingPhotos', { count })}
           action={{
@@ -41,7 +42,7 @@ export const ReportFooter = observer(function ReportFooterView({ store, report }
           }}
         />
       )}
-      {delivery.error && <Banner tone="danger" message={t('report.failed')} />}
+      {delivery.error && <Banner isFixedLayout tone="danger" message={t('report.failed')} />}
       <ButtonRow>
         <Button
           variant="secondary"

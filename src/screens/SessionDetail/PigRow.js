@@ -114,7 +114,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 56,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   number: { minWidth: 38 },
   details: { flex: 1, gap: spacing.xs },

@@ -80,5 +80,5 @@ export function SessionDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  tabs: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });
