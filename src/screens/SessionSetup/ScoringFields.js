@@ -4,11 +4,11 @@ import { Field } from '../../components/Field';
 import { SelectField } from '../../components/SelectField';
 import { LUNG_METHOD_CODES } from '../../domain/lungMethods';
 import { CONTEXTS } from '../../domain/sessions';
-import { LungMethodAdvice } from './LungMethodAdvice';
+import { LungMethodSummary } from './LungMethodAdvice';
 import { OrganSelector } from './OrganSelector';
 
 /** Context, organs and lung method. What already has scores (`scoredOrgans`) is locked. */
-export function ScoringFields({ control, sessionId, scoredOrgans }) {
+export function ScoringFields({ control, lastSession, scoredOrgans }) {
   const { t } = useTranslation();
   const { field: context } = useController({ control, name: 'context' });
   const { field: lungMethod } = useController({ control, name: 'lungMethod' });
@@ -52,12 +52,7 @@ export function ScoringFields({ control, sessionId, scoredOrgans }) {
         />
       )}
       {hasLungs && !isMethodLocked && (
-        <LungMethodAdvice
-          control={control}
-          sessionId={sessionId}
-          lungMethod={lungMethod.value}
-          onChange={lungMethod.onChange}
-        />
+        <LungMethodSummary lungMethod={lungMethod.value} lastSession={lastSession} />
       )}
     </>
   );

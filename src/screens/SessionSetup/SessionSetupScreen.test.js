@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFarm, createPigs, createSession } from '../../../test/support/factories';
 import { press, pressMenuItem, selectOption, type } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
@@ -18,12 +18,12 @@ async function startScoring(app, batchId = 'B-9') {
   return sessions.find((session) => session.batchId !== 'B-2417');
 }
 
-async function renderFromSessionMenu(itemName, sessionFields) {
+async function renderFromSessionMenu(itemName, sessionFields, scores = { lung: {} }) {
   const app = await renderApp({
     isAirplaneMode: true,
     async seed(workspace) {
       const sessionId = await createSession(workspace, sessionFields);
-      await createPigs(workspace, sessionId, [{ scores: { lung: {} } }]);
+      await createPigs(workspace, sessionId, [{ scores }]);
       return { sessionId };
     },
   });
@@ -115,6 +115,20 @@ describe('editing a session', () => {
     expect(screen.getByRole('combobox', { name: 'Lung method' })).toBeDisabled();
   });
 
+  test('takes back the lungs that a colleague scored while they were removed', async () => {
+    const app = await renderFromSessionMenu(
+      'Edit session',
+      { organs: ['liver'] },
+      { lung: { method: 'LOBE_PERCENT' } },
+    );
+    await press('Save');
+    await screen.findByText('Oak Hill · B-2417');
+    expect(await app.workspace.sessionRepository.getSession(app.seeded.sessionId)).toMatchObject({
+      organs: ['lung', 'liver'],
+      lungMethod: 'LOBE_PERCENT',
+    });
+  });
+
   test('keeps an organ that has scores', async () => {
     await renderFromSessionMenu('Edit session');
     expect(screen.getByRole('checkbox', { name: 'Lungs' })).toBeDisabled();
@@ -126,4 +140,15 @@ test('"Next batch" asks for farm and batch ID and keeps the rest of the set-up',
   const app = await renderFromSessionMenu('Next batch', setup);
   expect(screen.queryByRole('combobox', { name: 'Context' })).toBeNull();
   expect(await startScoring(app)).toMatchObject(setup);
+});
+
+test('"Next batch" offers the lung method of another farm that is chosen', async () => {
+  const app = await renderFromSessionMenu('Next batch');
+  await act(async () => {
+    const farmId = await createFarm(app.workspace, { name: 'Brook End' });
+    await createSession(app.workspace, { farmId, lungMethod: 'LOBE_PERCENT' });
+  });
+  await selectOption('Farm', 'Brook End');
+  await press('Use that method');
+  expect((await startScoring(app)).lungMethod).toBe('LOBE_PERCENT');
 });

@@ -1,32 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { getToday } from '../../domain/calendarDate';
 import fieldLimits from '../../domain/fieldLimits.json';
 import { ROUTES } from '../../navigation/routes';
-import { spacing } from '../../styles';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { FarmFields } from './FarmFields';
+import { LungMethodWarning } from './LungMethodAdvice';
 import { saveSetup } from './saveSetup';
 import { ScoringFields } from './ScoringFields';
 import { SetupSummary } from './SetupSummary';
+import { useLastLungSession } from './useLastLungSession';
 
 export function SetupForm({ header, farms, scoredOrgans, initialValues, sessionId, isNextBatch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const { control, formState, handleSubmit } = useForm({ defaultValues: initialValues });
+  const { field: date } = useController({ control, name: 'date' });
   const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
   const [isCollapsed, setIsCollapsed] = useState(isNextBatch);
+  const lastSession = useLastLungSession({ control, sessionId });
 
   const saving = useAsyncAction(async (values) => {
     const savedSessionId = await saveSetup(workspace, sessionId, values);
@@ -39,8 +42,12 @@ export function SetupForm({ header, farms, scoredOrgans, initialValues, sessionI
     }
   });
 
+  // The warning is in the footer because the method's field may be collapsed or out of view.
   const footer = (
     <>
+      {lastSession && !scoredOrgans.includes('lung') && (
+        <LungMethodWarning control={control} lastSession={lastSession} />
+      )}
       {saving.errorMessage && <Banner tone="danger" message={saving.errorMessage} />}
       <Button
         label={sessionId ? t('common.save') : t('sessionSetup.startScoring')}
@@ -52,7 +59,7 @@ export function SetupForm({ header, farms, scoredOrgans, initialValues, sessionI
   return (
     <Screen header={header} footer={footer}>
       <FarmFields control={control} farms={farms} disabled={Boolean(sessionId)} />
-      <View style={styles.row}>
+      <FieldRow>
         <FormTextField
           control={control}
           name="batchId"
@@ -60,35 +67,22 @@ export function SetupForm({ header, farms, scoredOrgans, initialValues, sessionI
           limits={fieldLimits.BatchId}
           autoCapitalize="characters"
           autoCorrect={false}
-          style={styles.rowField}
         />
         {!isCollapsed && (
-          <Controller
-            control={control}
-            name="date"
-            render={({ field }) => (
-              <DateField
-                label={t('domain.date')}
-                value={field.value}
-                maximumDate={getToday()}
-                onChange={field.onChange}
-                style={styles.rowField}
-              />
-            )}
+          <DateField
+            label={t('domain.date')}
+            value={date.value}
+            maximumDate={getToday()}
+            onChange={date.onChange}
           />
         )}
-      </View>
+      </FieldRow>
       {isCollapsed ? (
-        <SetupSummary values={initialValues} onExpand={() => setIsCollapsed(false)} />
+        <SetupSummary control={control} onExpand={() => setIsCollapsed(false)} />
       ) : (
-        <ScoringFields control={control} sessionId={sessionId} scoredOrgans={scoredOrgans} />
+        <ScoringFields control={control} lastSession={lastSession} scoredOrgans={scoredOrgans} />
       )}
       {discardDialog}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  rowField: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,9 +7,10 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 
 /** The set-up that "Next batch" carries over. */
-export function SetupSummary({ values, onExpand }) {
+export function SetupSummary({ control, onExpand }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const values = useWatch({ control });
   const lines = [
     [formatDate(values.date), t(`domain.context.${values.context}`)].join(' · '),
     values.organs.map((organ) => t(`domain.organ.${organ}`)).join(', '),
