@@ -41,5 +41,12 @@ export async function advancePig(device) {
   const labels = ['scoring.allNormalNext', 'scoring.restNormalNext'].map((key) =>
     device.translate(key),
   );
-  await device.getControl(new RegExp(labels.join('|'))).click({ delay: REPEATED_ADVANCE_MS });
+  await device.frame.getByLabel(new RegExp(labels.join('|'))).click({ delay: REPEATED_ADVANCE_MS });
+}
+
+/** Photographs the open organ from the scoring screen. */
+export async function takePhoto(device) {
+  await device.tap('scoring.photo');
+  await device.tap('photos.takePhoto');
+  await device.tap('photos.usePhoto');
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { startSession } from '../../automation/scoringSteps';
+import { advancePig, startSession, takePhoto } from '../../automation/scoringSteps';
 import { DEMO_FARMS } from '../../demo/demoFarms';
 import { generateSessionRows } from '../../demo/generateSessionRows';
 import { planSessions } from '../../demo/planSessions';
@@ -45,6 +45,22 @@ const MANY_SESSIONS = Array.from({ length: 500 }, (_, index) => ({
 function addSyncConflicts({ PigRecord, LungScore }) {
   PigRecord[1].pigNo = PigRecord[0].pigNo;
   LungScore.slice(-4).forEach((score) => (score.method = 'LOBE7_0_5'));
+}
+
+/** The first two pigs share a number, and only one of them has the lung score. */
+function addMergeableDuplicate({ PigRecord: [firstPig, secondPig], ...tables }) {
+  secondPig.pigNo = firstPig.pigNo;
+  for (const [name, rows] of Object.entries(tables)) {
+    const emptiedPig = name === 'LungScore' ? secondPig : firstPig;
+    const index = rows.findIndex((row) => row.pigId === emptiedPig.id);
+    if (index >= 0) rows.splice(index, 1);
+  }
+}
+
+async function revokeFarmAccess(route) {
+  const json = await (await route.fetch()).json();
+  const farms = json.farms.map(({ id }) => ({ id, accessStatus: 'not_member' }));
+  await route.fulfill({ json: { ...json, farms } });
 }
 
 const openDashboard = (device) => device.tap('common.tabs.Dashboard');
@@ -114,6 +130,33 @@ export const scenarios = {
       await openPigs(device);
     },
   },
+  'detail-merge': {
+    account: 'new',
+    prepare: prepareFarm([DRAFT], addMergeableDuplicate),
+    async run(device, { capture }) {
+      await device.tap(/B-2417, /);
+      await capture('banner');
+      await device.tap('results.duplicates.merge');
+    },
+  },
+  'detail-lost-farm': {
+    account: 'new',
+    prepare: prepareFarm([DRAFT]),
+    async run(device, { page, capture }) {
+      await device.setAirplaneMode(true);
+      await device.tap('home.continueAtPig', { pigNo: DRAFT.pigCount + 1 });
+      await advancePig(device);
+      await device.tap('common.back');
+      await page.route(/\/sync\/pull\?table=Farm$/, revokeFarmAccess);
+      await page.route('**/sync/push', (route) =>
+        route.fulfill({ status: 403, json: { code: 'not_member', message: 'Not a member' } }),
+      );
+      await device.setAirplaneMode(false);
+      await device.getText('home.noAccess').waitFor();
+      await capture('home');
+      await device.tap(/B-2417, /);
+    },
+  },
   'detail-no-pigs': {
     account: 'new',
     prepare: prepareFarm([{ ...DRAFT, pigCount: 0 }]),
@@ -129,14 +172,8 @@ export const scenarios = {
     async run(device, { page, capture }) {
       await page.route('**/api/photos/*', (route) => route.fulfill({ status: 500 }));
       await startSession(device);
-      for (const name of [
-        'scoring.photo',
-        'photos.takePhoto',
-        'photos.usePhoto',
-        'scoring.finish',
-      ]) {
-        await device.tap(name);
-      }
+      await takePhoto(device);
+      await device.tap('scoring.finish');
       await exhaustUploadAttempts(device);
       await capture('summary');
       await device.tap('results.detail.showPigs');

@@ -1,12 +1,44 @@
+import { advancePig } from '../../automation/scoringSteps';
+
+const PULL_REQUESTS = '**/api/sync/pull*';
+
+async function reconnect(device) {
+  await device.setAirplaneMode(true);
+  await device.setAirplaneMode(false);
+}
+
+async function pressSessionMenuItem(device, name) {
+  await device.tap('common.moreActions');
+  await device.tap(name);
+}
+
 export const scenarios = {
-  async home(device, { capture }) {
+  async home(device, { capture, page }) {
     await capture('synced');
+    await page.route(PULL_REQUESTS, (route) => route.fulfill({ status: 503 }));
+    await reconnect(device);
+    await device.getText('home.sync.failed').waitFor();
+    await capture('failed');
     await device.setAirplaneMode(true);
-    await device.tap('B-2417');
-    await device.tap('results.detail.continueScoring');
-    await device.tap('scoring.allNormalNext');
-    await device.restart();
+    await device.tap('home.continueAtPig', { pigNo: 37 });
+    await advancePig(device);
     await device.tap('common.back');
+  },
+  async homeSyncing(device, { page }) {
+    // The request is never answered, so the device never becomes idle.
+    await page.route(PULL_REQUESTS, () => {});
+    await device.disableIdleWait();
+    await reconnect(device);
+    await device.getText('home.sync.syncing').waitFor();
+  },
+  async recovery(device, { page }) {
+    // A faulty formatter throws during a render, which React logs.
+    await page.evaluate(() => {
+      console.error = () => {};
+      Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined });
+    });
+    await device.tap('home.newSession');
+    await device.getText('common.recoveryTitle').waitFor();
   },
   homeEmpty: { account: 'new', run: () => {} },
   async all(device, { capture }) {
@@ -23,6 +55,15 @@ export const scenarios = {
     await device.select('domain.farm', 'Brook End');
     await capture('differentMethod');
     await device.tap('domain.date');
+  },
+  async setupExisting(device, { capture }) {
+    await device.tap('Oak Hill · PM-31');
+    await pressSessionMenuItem(device, 'results.detail.editSession');
+    await device.getText('sessionSetup.methodLocked').waitFor();
+    await capture('methodLocked');
+    await device.tap('common.back');
+    await pressSessionMenuItem(device, 'results.detail.nextBatch');
+    await device.getText('sessionSetup.sameSetup').waitFor();
   },
   setupErrors: {
     account: 'new',
