@@ -1,12 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-
-async function downloadSharedFile(phone) {
-  const downloadEvent = phone.frame.waitForEvent('download');
-  await phone.frame.getByRole('link', { name: 'Download' }).click();
-  const download = await downloadEvent;
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
+import { downloadSharedFile } from './support/shareSheet';
 
 async function openSession(openDevice, user) {
   const phone = await openDevice({ user });
