@@ -8,7 +8,8 @@ export function isPlainObject(value) {
 /** Removes unstorable characters from the string fields of `record`. Returns whether any changed. */
 export function cleanTextFields(record) {
   let hasChanged = false;
-  for (const [field, value] of Object.entries(record)) {
+  for (const field of Object.keys(record)) {
+    const value = record[field];
     if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
       record[field] = value.replace(UNSTORABLE_CHARACTERS, '');
       hasChanged = true;

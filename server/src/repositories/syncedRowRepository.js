@@ -1,5 +1,5 @@
 import { queryColumn, queryRows } from '../database.js';
-import { omitDeletedContent, SYNCED_TABLES } from '../sync/tables.js';
+import { omitDeletedContent, pickFields, SYNCED_TABLES } from '../sync/tables.js';
 
 // Identifiers in these statements come from the table definitions, never from a request.
 
@@ -42,6 +42,7 @@ export async function listRows(database, table, ids) {
 
 /** Resolves to a map from id to `{ farmId, deleted }`, for those of `ids` that exist in any farm. */
 export async function findRowStates(database, table, ids) {
+  if (ids.length === 0) return new Map();
   const keyColumn = getColumnName(table.keyField);
   const rows = await queryRows(
     database,
@@ -61,10 +62,7 @@ export async function upsertRows(client, table, { farmId, syncVersion }, rows) {
   const fields = Object.keys(table.columnTypes).filter((field) => field !== 'farmId');
   const columns = ['sync_version', ...fields.map(getColumnName)];
   const keyColumn = getColumnName(table.keyField);
-  const knownValues = rows.map((row) => {
-    const content = omitDeletedContent(table, row);
-    return Object.fromEntries(fields.map((field) => [field, content[field]]));
-  });
+  const knownValues = rows.map((row) => pickFields(omitDeletedContent(table, row), fields));
   return queryColumn(
     client,
     `INSERT INTO ${table.sqlName} AS stored (farm_id, ${columns})

@@ -64,7 +64,9 @@ async function buildTableResult(client, table, outcome, cascadedIds) {
 async function writeSyncedTables(client, tables, push) {
   const outcomes = new Map();
   for (const table of SYNCED_TABLES.filter(({ name }) => tables[name])) {
-    outcomes.set(table, await writeTable(client, table, tables[table.name], push));
+    const writtenParents = outcomes.get(table.parent?.table)?.writtenRows ?? [];
+    const tablePush = { ...push, writtenParents };
+    outcomes.set(table, await writeTable(client, table, tables[table.name], tablePush));
   }
   const cascadedIds = await applyCascades(client, push, outcomes);
   const results = {};

@@ -2,15 +2,27 @@ import { findRowStates, listRows, upsertRows } from '../repositories/syncedRowRe
 import { getServerOwnedFields, shouldReplaceRow } from './conflictResolution.js';
 import { validateRows } from './rowValidation.js';
 
-async function readStoredState(client, table, rows) {
+/** Most parents arrive in the same push as their children, and then need no query. */
+async function findParentStates(client, { parent }, rows, { farmId, writtenParents }) {
+  if (!parent) return new Map();
+  const writtenById = new Map(writtenParents.map((row) => [row.id, row]));
+  const parentIds = [...new Set(rows.map((row) => row[parent.field]))];
+  const unwrittenIds = parentIds.filter((id) => !writtenById.has(id));
+  const states = await findRowStates(client, parent.table, unwrittenIds);
+  for (const id of parentIds.filter((parentId) => writtenById.has(parentId))) {
+    states.set(id, { id, farmId, deleted: writtenById.get(id).deleted });
+  }
+  return states;
+}
+
+async function readStoredState(client, table, rows, push) {
   const ids = rows.map((row) => row[table.keyField]);
   const states = await findRowStates(client, table, ids);
   const storedRows = await listRows(client, table, [...states.keys()]);
-  const parentIds = table.parent && [...new Set(rows.map((row) => row[table.parent.field]))];
   return {
     states,
     storedRows: new Map(storedRows.map((row) => [row[table.keyField], row])),
-    parents: parentIds ? await findRowStates(client, table.parent.table, parentIds) : new Map(),
+    parents: await findParentStates(client, table, rows, push),
   };
 }
 
@@ -24,11 +36,12 @@ function findRejectionCode(table, row, { states, parents }, farmId) {
 
 /**
  * Writes the pushed rows of one table that win against the stored ones. The caller holds the farm's
- * lock and has written the parent table. `deletedParentIds` are the deleted parents of written rows.
+ * lock and has written the parent table's `push.writtenParents`. `deletedParentIds` are the deleted
+ * parents of written rows.
  */
 export async function writeTable(client, table, pushedRows, push) {
   const { validRows, rejected, hasCleanedText } = validateRows(table, pushedRows, push);
-  const stored = await readStoredState(client, table, validRows);
+  const stored = await readStoredState(client, table, validRows, push);
   const winningRows = [];
   const supersededIds = [];
   let hasAlteredRows = hasCleanedText;

@@ -98,8 +98,13 @@ export const SYNCED_TABLES = [SESSION, SESSION_CONCLUSION, PIG_RECORD, ...PIG_CH
 /** Farms are pushed like other rows, but pulled as a complete list. */
 export const FARM = { name: 'Farm', tombstoneSchema: 'Farm', keyField: 'id' };
 
+export function pickFields(row, fields) {
+  const pickedFields = {};
+  for (const field of fields) pickedFields[field] = row[field];
+  return pickedFields;
+}
+
 /** Returns a live row unchanged, and a deleted one without its content. */
 export function omitDeletedContent(table, row) {
-  if (!row.deleted) return row;
-  return Object.fromEntries(table.tombstoneFields.map((field) => [field, row[field]]));
+  return row.deleted ? pickFields(row, table.tombstoneFields) : row;
 }
