@@ -1,5 +1,7 @@
 import { createExportRepository } from '../../src/database/exportRepository';
+import { createPhotoFileRepository } from '../../src/database/photoFileRepository';
 import { createStatisticsRepository } from '../../src/database/statisticsRepository';
+import { createTeamRepository } from '../../src/database/teamRepository';
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addPhoto, createPig } from '../support/factories';
 import { setNotes, setScore, syncInOrder } from './openDevice';
@@ -31,6 +33,7 @@ async function readEverything(device, { farmId, sessionId, pigId }) {
   const session = await sessionRepository.getSession(sessionId);
   await Promise.all([
     statisticsRepository.getSessionResults(session),
+    statisticsRepository.getSessionResults({ ...session, id: 'no-pigs', organs: ['heart'] }),
     statisticsRepository.listHeadlines([session]),
     statisticsRepository.listMetricEntries([session], 'ileitis'),
     createExportRepository(device).forEachPigPage(sessionId, () => {}),
@@ -39,9 +42,12 @@ async function readEverything(device, { farmId, sessionId, pigId }) {
     farmRepository.listMembers(farmId),
     sessionRepository.listSessions({ limit: 5 }),
     sessionRepository.listSessions({ farmId, fromDate: '2026-01-01', search: 'oak' }),
+    sessionRepository.listSessions({ status: 'draft', context: 'farm', toDate: '2027-01-01' }),
     sessionRepository.hasLungScores(sessionId),
     sessionRepository.getDraftToContinue(),
     pigRepository.getPig(pigId),
+    pigRepository.listPigs(sessionId),
+    pigRepository.listPigNumbers(sessionId),
     pigRepository.getPosition(sessionId),
     pigRepository.listDuplicateNumbers(sessionId),
     photoRepository.listSessionPhotos(sessionId),
@@ -50,18 +56,44 @@ async function readEverything(device, { farmId, sessionId, pigId }) {
   ]);
 }
 
+async function useTeamRepository(device, farmId) {
+  const teamRepository = createTeamRepository(device);
+  await teamRepository.isLocalOnly(farmId);
+  await teamRepository.hasPendingFarmChanges(farmId);
+  await teamRepository.countPendingRecords(farmId);
+  await teamRepository.purgeLocalOnlyFarm(farmId);
+  await teamRepository.setOwner(farmId, device.userId);
+  await teamRepository.deactivateMember(farmId, device.userId);
+  await teamRepository.endAccess(farmId, 'not_member');
+}
+
+async function editEverything(device, { farmId, sessionId, pigId }) {
+  const { farmRepository, sessionRepository, pigRepository } = device;
+  await setNotes(device, pigId, 'Torn');
+  await setScore(device, pigId, 'heart', {});
+  await setScore(device, pigId, 'heart', null);
+  await farmRepository.updateFarm(farmId, { name: 'Elm Hill' });
+  await sessionRepository.updateSession(sessionId, { batchId: 'B-2' });
+  await sessionRepository.saveConclusion(sessionId, 'Vaccinate');
+  const position = { sessionId, pigId, pigNo: 1, skippedOrgans: [] };
+  await pigRepository.savePigs({ changes: [], position });
+  await pigRepository.deletePig((await createPig(device, { sessionId })).id);
+
+  const duplicate = await createPig(device, { sessionId, pigNo: 1, scores: { liver: {} } });
+  const photo = await addPhoto(device, duplicate);
+  const photoFileRepository = createPhotoFileRepository(device);
+  await photoFileRepository.recordFailure(photo.id, { isFinal: true });
+  await photoFileRepository.resetFailures(photo.id);
+  await pigRepository.mergeDuplicates(sessionId);
+}
+
 async function useEveryFeature({ server, owner, member, ...ids }) {
   const { farmId, sessionId, pigId } = ids;
   const colleaguePhoto = await addPhoto(owner, { id: pigId });
   await owner.sync();
   await owner.uploadPhotos();
   await member.sync();
-  await setNotes(member, pigId, 'Torn');
-  await setScore(member, pigId, 'heart', {});
-  await member.farmRepository.updateFarm(farmId, { name: 'Elm Hill' });
-  await member.sessionRepository.saveConclusion(sessionId, 'Vaccinate');
-  await addPhoto(member, await createPig(member, { sessionId, pigNo: 1, scores: { liver: {} } }));
-  await member.pigRepository.mergeDuplicates(sessionId);
+  await editEverything(member, ids);
   await readEverything(member, ids);
   await member.sync();
   await member.uploadPhotos();
@@ -72,6 +104,7 @@ async function useEveryFeature({ server, owner, member, ...ids }) {
   await syncInOrder(member, owner);
   server.removeMember(farmId, member.userId);
   await member.sync();
+  await useTeamRepository(member, farmId);
   await member.farmRepository.purgeFarm(farmId);
 }
 
