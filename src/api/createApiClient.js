@@ -92,7 +92,7 @@ export function createApiClient({
 }) {
   const transport = createTransport({ platform, getToken, getLanguage, onUnauthorized });
   return {
-    getHealth: () => transport.requestJson('GET', '/health'),
+    getHealth: ({ signal } = {}) => transport.requestJson('GET', '/health', { signal }),
     ...createAccountMethods(transport),
     ...createTeamMethods(transport),
     ...createSyncMethods(transport),

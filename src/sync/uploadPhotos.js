@@ -11,6 +11,16 @@ async function uploadFile({ api, platform: { files }, signal }, { photoId, local
   return api.uploadPhoto(photoId, path, { signal });
 }
 
+// A transfer that stalls or is cut off fails like one without a connection. If it used no attempt,
+// that photo would block the queue for good, with no warning.
+async function hasTransferFailed({ api, signal }, error) {
+  if (error.kind !== 'offline') return !isConnectionFailure(error);
+  return api.getHealth({ signal }).then(
+    () => true,
+    () => false,
+  );
+}
+
 /**
  * Makes one attempt at each photo in the upload queue, and calls `onPhotoFailed` for one that has
  * no retry left. Throws if a photo needs another attempt. Being offline uses no attempt.
@@ -24,7 +34,7 @@ export async function uploadPhotos(context, onPhotoFailed) {
       const { remoteKey } = await uploadFile(context, upload);
       await photoFileRepository.markUploaded(upload.photoId, remoteKey);
     } catch (error) {
-      if (isConnectionFailure(error)) throw error;
+      if (!(await hasTransferFailed(context, error))) throw error;
       const isFinal = upload.failureCount >= MAXIMUM_RETRY_COUNT;
       await photoFileRepository.recordFailure(upload.photoId, { isFinal });
       if (isFinal) onPhotoFailed();

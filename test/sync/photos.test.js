@@ -68,6 +68,20 @@ describe('upload', () => {
     expect(await getUploadState(owner)).toBe('pending');
   });
 
+  test('a transfer that always breaks while the server is reachable ends as failed', async () => {
+    await owner.sync();
+    server.dropRequest('uploadPhoto', { count: Infinity });
+    await attemptUploads(6);
+    expect(await getUploadState(owner)).toBe('failed');
+  });
+
+  test('uses no attempt behind a captive portal', async () => {
+    await owner.sync();
+    server.startCaptivePortal();
+    await attemptUploads(10);
+    expect(await getUploadState(owner)).toBe('pending');
+  });
+
   test('a failing photo does not block the next', async () => {
     await addPhoto(owner, { id: pigId }, 'liver');
     await owner.sync();
