@@ -8,7 +8,9 @@ export async function getEpoch(database) {
 }
 
 export function listFarmCursors(database) {
-  return database.queryRows("SELECT id, pullCursor FROM Farm WHERE accessStatus = 'active'");
+  return database.queryRows(
+    "SELECT id, pullCursor, isSynced FROM Farm WHERE accessStatus = 'active'",
+  );
 }
 
 export function createServerStateStatement({ epoch, clockOffset }) {
@@ -20,9 +22,12 @@ export function createPushStartStatement(farmId) {
   return ['UPDATE Farm SET isPushStarted = 1 WHERE id = ?', [farmId]];
 }
 
-/** Also records that the server has the farm. */
+/** Also records that the server has the farm, unless `cursor` is 0, as after a rejected Farm row. */
 export function createCursorStatement(farmId, cursor) {
-  return ['UPDATE Farm SET pullCursor = ?, isSynced = 1 WHERE id = ?', [cursor, farmId]];
+  return [
+    'UPDATE Farm SET pullCursor = ?, isSynced = MAX(isSynced, ?) WHERE id = ?',
+    [cursor, cursor > 0 ? 1 : 0, farmId],
+  ];
 }
 
 /** Returns the statements for one entry of the farm list. */
@@ -44,6 +49,14 @@ export function createFarmStatements(farm) {
     ],
     ['DELETE FROM FarmMember WHERE farmId = ?', [farm.id]],
     ...farm.members.map((member) => createMemberStatement(farm.id, member)),
+  ];
+}
+
+/** Ends access to a farm whose rows the server may lack. Pending sessions survive the purge. */
+export function createLostMembershipStatements(farmId) {
+  return [
+    ['UPDATE Session SET isPending = 1 WHERE farmId = ?', [farmId]],
+    ...createFarmStatements({ id: farmId, accessStatus: 'not_member' }),
   ];
 }
 

@@ -185,6 +185,25 @@ describe('failures', () => {
     expect(await device.countPendingRecords()).toMatchObject({ Farm: 1, Session: 1 });
   });
 
+  test('a pull that always fails does not keep another farm’s rows pending', async () => {
+    const { server, owner, member, farmId } = await openTeam();
+    const farmIds = [farmId, await createFarm(owner)];
+    await owner.sync();
+    server.addMember(farmIds[1], member.userId);
+    await member.sync();
+    for (const id of farmIds) {
+      await createSession(owner, { farmId: id });
+      await createSession(member, { farmId: id });
+    }
+    await owner.sync();
+    server.dropRequest('pullChanges', { count: Infinity });
+    await member
+      .sync()
+      .catch(member.sync)
+      .catch(() => {});
+    expect(await member.countPending()).toBe(0);
+  });
+
   test('a captive portal counts as offline, and nothing is marked synced', async () => {
     const { server, device } = await openUnsyncedSession();
     await expect(

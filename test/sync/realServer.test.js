@@ -152,6 +152,41 @@ describe('against the real server', () => {
       await expect(createPhotoDownloader(await openNewPhone())(photo)).resolves.toMatch(/\.jpg$/);
     });
 
+    describe('that lacks a membership', () => {
+      let laterFarmId, laterSessionId;
+      beforeEach(() =>
+        restoreAfter(async () => {
+          laterFarmId = await createFarm(owner);
+          laterSessionId = await createSession(owner, { farmId: laterFarmId });
+          await owner.sync();
+          await inviteMember(server, { owner, member, farmId: laterFarmId });
+          await member.sync();
+          await createPig(member, { sessionId: laterSessionId });
+          await member.sync();
+        }),
+      );
+
+      test.each([
+        ['before', () => [member]],
+        ['after', () => [owner, member]],
+      ])(
+        'a member who syncs %s the owner can export or discard the farm',
+        async (_, getDevices) => {
+          await syncInOrder(...getDevices());
+          expect((await member.listProblems()).lostFarms).toMatchObject([
+            { id: laterFarmId, sessions: [{ id: laterSessionId, pigCount: 1 }] },
+          ]);
+        },
+      );
+
+      test('a new invitation sends the member’s work', async () => {
+        await syncInOrder(member, owner);
+        await inviteMember(server, { owner, member, farmId: laterFarmId });
+        await syncInOrder(member, owner);
+        expect(await owner.pigRepository.listPigs(laterSessionId)).toHaveLength(1);
+      });
+    });
+
     test('the owner recreates a farm that the backup lacks', async () => {
       await restoreAfter(() => createSession(owner).then(owner.sync));
       await owner.sync();
