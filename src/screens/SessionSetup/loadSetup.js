@@ -9,11 +9,18 @@ async function loadEditedSession({ sessionRepository, statisticsRepository }, se
   if (session === null) {
     return null;
   }
-  const [{ sections }] = await statisticsRepository.listSummaries([session]);
+  const [{ sections, lungMethods }] = await statisticsRepository.listSummaries([session]);
   const scoredOrgans = sections
     .filter((section) => section.scoredCount > 0)
     .map((section) => section.organ);
-  return { template: session, scoredOrgans };
+  // A colleague may have scored offline with the organs or the method that the session had before.
+  const organs = sections.map((section) => section.organ);
+  const template = {
+    ...session,
+    organs: ORGANS.filter((organ) => organs.includes(organ)),
+    lungMethod: lungMethods.includes(session.lungMethod) ? session.lungMethod : lungMethods[0],
+  };
+  return { template, scoredOrgans };
 }
 
 /** A new session starts like the given template, or like the latest session (of `farmId`). */
