@@ -34,9 +34,10 @@ function buildFormatters(language) {
     minute: '2-digit',
   });
 
+  // In UTC on both sides, because a formatter keeps its time zone when the phone's changes.
   function createDateFormatter(options) {
-    const dateFormat = new Intl.DateTimeFormat(locale, options);
-    return (calendarDate) => dateFormat.format(parseCalendarDate(calendarDate));
+    const dateFormat = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return (calendarDate) => dateFormat.format(new Date(calendarDate));
   }
 
   const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });

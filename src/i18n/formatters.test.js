@@ -1,3 +1,4 @@
+import { EXTREME_TIME_ZONES, setTimeZone } from '../../test/support/timeZone';
 import { createFormatters } from './formatters';
 import { getLanguageForLocale } from './languages';
 
@@ -19,9 +20,13 @@ test('zero formats as 0', () => {
   expect(english.formatPercent(0)).toBe('0%');
 });
 
-test('a calendar date formats as that day', () => {
-  expect(english.formatDate('2027-01-11')).toBe('11 Jan 2027');
-});
+test.each(EXTREME_TIME_ZONES)(
+  'a calendar date formats as that day after a move to %s',
+  (timeZone) => {
+    setTimeZone(timeZone);
+    expect(english.formatDate('2027-01-11')).toBe('11 Jan 2027');
+  },
+);
 
 test('the short form of an old date includes its year', () => {
   expect(english.formatShortDate('2020-03-02')).toBe('2 Mar 2020');
