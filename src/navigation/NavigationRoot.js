@@ -1,10 +1,12 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTheme } from '../styles';
+import { ROUTES } from './routes';
 
 function createNavigationTheme({ isDark, colors }) {
   const { background, primary, text } = colors;
@@ -13,6 +15,14 @@ function createNavigationTheme({ isDark, colors }) {
     dark: isDark,
     colors: { ...DefaultTheme.colors, background, primary, text },
   };
+}
+
+function openLink(navigationRef, { routeName, params }) {
+  // The link's screen can lead to Scoring, and two Scoring screens would share one store.
+  if (navigationRef.getRootState().routes.some((route) => route.name === ROUTES.Scoring)) {
+    navigationRef.dispatch(StackActions.popToTop());
+  }
+  navigationRef.navigate(routeName, params);
 }
 
 /** A navigation container that opens `link` as soon as it is ready. */
@@ -24,7 +34,7 @@ export function NavigationRoot({ initialState, link, onLinkOpened, children }) {
 
   useEffect(() => {
     if (isReady && link) {
-      navigationRef.navigate(link.routeName, link.params);
+      openLink(navigationRef, link);
       onLinkOpened();
     }
   }, [isReady, link, navigationRef, onLinkOpened]);
