@@ -4,6 +4,7 @@ import { createApiClient } from '../api/createApiClient';
 import { Credentials } from './Credentials';
 import { AccountStore } from './AccountStore';
 
+const UNKNOWN_OUTCOME_KINDS = ['offline', 'timeout', 'server'];
 const NO_USER = { credentials: null, workspace: null, accountStore: null };
 
 /** A count that cannot be read counts as pending work, because erasing cannot be undone. */
@@ -12,6 +13,17 @@ function hasPendingWork(workspace) {
     (pendingCount) => pendingCount > 0,
     () => true,
   );
+}
+
+/** If the response is lost, the token tells the outcome: it is revoked with the account. */
+async function requestAccountDeletion(api, fields) {
+  try {
+    await api.deleteAccount(fields);
+  } catch (error) {
+    if (!UNKNOWN_OUTCOME_KINDS.includes(error.kind)) throw error;
+    const [{ reason }] = await Promise.allSettled([api.getAccount()]);
+    if (reason?.kind !== 'unauthorized') throw error;
+  }
 }
 
 /** Signs users in and out, and opens and closes the workspace of the signed-in user. */
@@ -104,7 +116,7 @@ export class AuthStore {
 
   /** Deletes the account on the server, then erases the phone's copy, pending work included. */
   async deleteAccount({ password, anonymizeSharedSessions }) {
-    await this.workspace.api.deleteAccount({ password, anonymizeSharedSessions });
+    await requestAccountDeletion(this.workspace.api, { password, anonymizeSharedSessions });
     await this.#runTransition(() =>
       this.#close({ status: 'signedOut', keepsData: false, signOutNotice: 'accountDeleted' }),
     );

@@ -41,6 +41,28 @@ async function listFarmNames(authStore) {
   return (await authStore.workspace.farmRepository.listFarms()).map((farm) => farm.name);
 }
 
+describe('account deletion', () => {
+  test('erases the phone’s copy although the response is lost', async () => {
+    const { server, account, platform, authStore } = await setUpSignedIn();
+    server.dropResponse('deleteAccount');
+
+    await authStore.deleteAccount({ password: account.password });
+
+    expect(platform.controls.listDatabases()).toEqual([]);
+  });
+
+  test('erases nothing if the request is lost', async () => {
+    const { server, account, authStore } = await setUpPendingWork();
+    server.dropRequest('deleteAccount');
+
+    await expect(authStore.deleteAccount({ password: account.password })).rejects.toMatchObject({
+      kind: 'offline',
+    });
+
+    expect(await listFarmNames(authStore)).toEqual(['Oak Hill']);
+  });
+});
+
 describe('launch', () => {
   test('the cached sign-in opens without a connection', async () => {
     const { platform, account } = await setUpSignedIn();
