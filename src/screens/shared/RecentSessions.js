@@ -8,7 +8,7 @@ import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { SessionRow } from './SessionRow';
 
-/** With `farmId`, "All sessions" opens that farm's. */
+/** With `farmId`, the rows leave out the farm's name and "All sessions" opens that farm's. */
 export function RecentSessions({ rows, farmId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function RecentSessions({ rows, farmId }) {
       <SectionHeading title={t('home.recent')} trailing={allSessionsButton} />
       <RowGroup>
         {rows.map((row) => (
-          <SessionRow key={row.session.id} {...row} />
+          <SessionRow key={row.session.id} {...row} isFarmNameHidden={Boolean(farmId)} />
         ))}
       </RowGroup>
     </View>

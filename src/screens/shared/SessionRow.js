@@ -27,7 +27,7 @@ function listBadges(t, { status, failedPhotoCount, isFarmAccessible }) {
   ];
 }
 
-export function SessionRow({ session, headline }) {
+export function SessionRow({ session, headline, isFarmNameHidden = false }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const { describeHeadline } = useResultText();
@@ -47,7 +47,7 @@ export function SessionRow({ session, headline }) {
     >
       <View style={styles.topLine}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong">{isFarmNameHidden ? session.batchId : title}</Text>
           <Text variant="secondary" color="textSecondary">
             {`${facts} · ${pigCount}`}
           </Text>
