@@ -56,7 +56,7 @@ async function readEverything(device, { farmId, sessionId, pigId }) {
   ]);
 }
 
-async function useTeamRepository(device, farmId) {
+async function callTeamRepository(device, farmId) {
   const teamRepository = createTeamRepository(device);
   await teamRepository.isLocalOnly(farmId);
   await teamRepository.hasPendingFarmChanges(farmId);
@@ -87,7 +87,7 @@ async function editEverything(device, { farmId, sessionId, pigId }) {
   await pigRepository.mergeDuplicates(sessionId);
 }
 
-async function useEveryFeature({ server, owner, member, ...ids }) {
+async function exerciseEveryFeature({ server, owner, member, ...ids }) {
   const { farmId, sessionId, pigId } = ids;
   const colleaguePhoto = await addPhoto(owner, { id: pigId });
   await owner.sync();
@@ -104,7 +104,7 @@ async function useEveryFeature({ server, owner, member, ...ids }) {
   await syncInOrder(member, owner);
   server.removeMember(farmId, member.userId);
   await member.sync();
-  await useTeamRepository(member, farmId);
+  await callTeamRepository(member, farmId);
   await member.farmRepository.purgeFarm(farmId);
 }
 
@@ -112,7 +112,7 @@ test('no statement of the repositories or of sync scans a large table', async ()
   const team = await openTeam();
   const { database } = team.member;
   const listStatements = recordStatements(database);
-  await useEveryFeature(team);
+  await exerciseEveryFeature(team);
 
   const statements = new Map(listStatements());
   const scans = [];
