@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { collectConsoleProblems } from '../automation/consoleProblems';
 import { Device } from '../automation/Device';
@@ -59,6 +60,7 @@ export class ScenarioRunner {
       };
       await scenario.run(device, { page, capture, users, mailbox: this.target.mailbox });
       await capture();
+      await rm(getPath('failed'), { force: true });
     } catch (error) {
       result.errors.push(error.message);
       result.paths.push(getPath('failed'));

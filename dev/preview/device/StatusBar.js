@@ -26,7 +26,9 @@ export function StatusBar({ settings }) {
           <span>{String.fromCodePoint(...icons)}</span>
         </div>
       ))}
-      <div className="home-indicator" />
+      {BLEND_MODES.map((mixBlendMode) => (
+        <div key={mixBlendMode} className="home-indicator" style={{ mixBlendMode }} />
+      ))}
     </div>
   );
 }

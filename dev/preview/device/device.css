@@ -95,7 +95,7 @@ body > div[style*='safe-area-inset'] {
   width: 120px;
   height: 4px;
   border-radius: 2px;
-  background: light-dark(#12211f, #e8efed);
+  background: #fff;
 }
 
 .notification {

@@ -50,6 +50,12 @@ export const scenarios = {
 
   waiting: (device) => scoreOffline(device),
 
+  async syncing(device) {
+    await device.disableIdleWait();
+    await syncWithRoute(device, FARM_LIST_URL, () => {});
+    await device.getText('sync.state.syncing.title').waitFor();
+  },
+
   async failed(device) {
     await syncWithRoute(device, FARM_LIST_URL, refuseWith(503, 'database_unavailable'));
     await device.getText('sync.state.failed.title').waitFor();
