@@ -107,7 +107,7 @@ export const CatalogueScreen = observer(function CatalogueScreen({ navigation })
 const styles = StyleSheet.create({
   organs: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   listHeader: { gap: spacing.sm },
-  toolbar: { flexDirection: 'row' },
+  toolbar: { flexDirection: 'row', marginRight: -spacing.sm },
   filters: { flex: 1 },
   links: { marginTop: spacing.md },
 });

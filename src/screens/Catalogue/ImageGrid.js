@@ -10,6 +10,14 @@ import { useReferenceText } from '../../i18n/referenceText';
 import { createStylesHook, radius, sizes, spacing } from '../../styles';
 import { ReferenceImage } from '../shared/ReferenceImage';
 
+/** In dp at the default text size. In a narrower window, two columns break the labels' words. */
+const TWO_COLUMN_MINIMUM_WIDTH = 270;
+
+function getColumnCount({ width, fontScale }) {
+  if (width >= sizes.contentWidth) return 3;
+  return width / fontScale >= TWO_COLUMN_MINIMUM_WIDTH ? 2 : 1;
+}
+
 /** Splits each section into rows of `columnCount` cells; the last row is padded with undefined. */
 function createRows(sections, columnCount) {
   return sections.flatMap((section) =>
@@ -61,12 +69,7 @@ function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
         {cells.map((image, index) => (
           <View key={image?.id ?? index} style={styles.cell}>
             {image && (
-              <ImageTile
-                image={image}
-
-                method={method}
-                onPress={() => onOpenImage(image.id)}
-              />
+              <ImageTile image={image} method={method} onPress={() => onOpenImage(image.id)} />
             )}
           </View>
         ))}
@@ -76,7 +79,7 @@ function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
 }
 
 export function ImageGrid({ sections, method, onOpenImage, ...listProps }) {
-  const columnCount = useWindowDimensions().width >= sizes.contentWidth ? 3 : 2;
+  const columnCount = getColumnCount(useWindowDimensions());
   return (
     <FlatList
       {...listProps}

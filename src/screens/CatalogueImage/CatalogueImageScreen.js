@@ -1,20 +1,30 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import { useReferenceText } from '../../i18n/referenceText';
-import { createStylesHook, spacing } from '../../styles';
+import { radius, spacing } from '../../styles';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
 import { ImageDetails } from './ImageDetails';
 
+const IMAGE_HEIGHT_RATIO = 0.5;
+
+/** A square from edge to edge, or with round corners where the window's height limits it. */
+function useImageStyle() {
+  const { width, height } = useWindowDimensions();
+  const sideLength = Math.min(width, height * IMAGE_HEIGHT_RATIO);
+  const borderRadius = sideLength < width ? radius.card : 0;
+  return { width: sideLength, height: sideLength, borderRadius, alignSelf: 'center' };
+}
+
 export const CatalogueImageScreen = observer(function CatalogueImageScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const imageStyle = useImageStyle();
   const { catalogueStore } = useWorkspace();
   const defaultMethod = useDefaultLungMethod();
   const { imageId, imageIds } = route.params;
@@ -77,7 +87,7 @@ export const CatalogueImageScreen = observer(function CatalogueImageScreen({ nav
           image={image}
           label={getLabel(image)}
           onSwipe={showNeighbor}
-          style={styles.stage}
+          style={imageStyle}
         />
         <ScrollView style={styles.fill} contentContainerStyle={styles.details}>
           <ImageDetails image={image} method={method} />
@@ -87,9 +97,8 @@ export const CatalogueImageScreen = observer(function CatalogueImageScreen({ nav
   );
 });
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   pager: { flexDirection: 'row', gap: spacing.sm },
-  stage: { width: '100%', aspectRatio: 1, maxHeight: '60%', backgroundColor: colors.media },
   details: { ...screenContentStyle, gap: spacing.md, paddingTop: spacing.lg },
-}));
+});

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { useToast } from '../../components/Toast';
-import { ROUTES } from '../../navigation/routes';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
 import { CurrentPasswordField, NewPasswordField } from '../shared/accountFields';
 import { ApiFormScreen } from '../shared/ApiFormScreen';
+import { ForgotPasswordButton } from '../shared/ForgotPasswordButton';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
@@ -35,12 +34,8 @@ export function ChangePasswordScreen({ navigation }) {
         {...form.getFieldProps('currentPassword', 'newPassword')}
         label={t('account.fields.currentPassword')}
       />
+      <ForgotPasswordButton getEmail={() => authStore.user.email} />
       <NewPasswordField {...form.getFieldProps('newPassword')} />
-      <Button
-        variant="text"
-        label={t('account.signIn.forgotPassword')}
-        onPress={() => navigation.navigate(ROUTES.ResetPassword, { email: authStore.user.email })}
-      />
     </ApiFormScreen>
   );
 }

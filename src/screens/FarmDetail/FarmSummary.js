@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../styles';
+import {
+  createStylesHook,
+  FIXED_LAYOUT_FONT_SCALE,
+  radius,
+  spacing,
+  useIsTextEnlarged,
+} from '../../styles';
 
 function Fact({ label, value }) {
   return (
@@ -21,6 +27,7 @@ function Fact({ label, value }) {
 export function FarmSummary({ farm }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextEnlarged = useIsTextEnlarged();
   const { formatNumber, formatShortDate } = useFormatters();
   return (
     <View style={styles.card}>
@@ -40,7 +47,7 @@ export function FarmSummary({ farm }) {
             </Text>
           )}
         </View>
-        <Icon name="barn" size={44} color="onFeatureSecondary" />
+        {!isTextEnlarged && <Icon name="barn" size={44} color="onFeatureSecondary" />}
       </View>
       <View style={styles.facts}>
         <Fact label={t('home.title')} value={formatNumber(farm.sessionCount)} />

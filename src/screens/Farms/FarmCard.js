@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
-import { createStylesHook, radius, sizes, spacing } from '../../styles';
+import { createStylesHook, radius, sizes, spacing, useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { RoleBadge } from '../shared/RoleBadge';
 
@@ -37,6 +37,7 @@ export function FarmCard({ farm }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextEnlarged = useIsTextEnlarged();
   const { formatShortDate } = useFormatters();
   const farmRole = farm.ownerId === useWorkspace().userId ? 'owner' : 'member';
   const facts = [farm.location, describeSessions(t, formatShortDate, farm)].filter(Boolean);
@@ -53,9 +54,11 @@ export function FarmCard({ farm }) {
       onPress={() => navigation.navigate(ROUTES.FarmDetail, { farmId: farm.id })}
     >
       <Card style={styles.card}>
-        <View style={styles.picture}>
-          <Icon name="barn" size={28} color="primary" />
-        </View>
+        {!isTextEnlarged && (
+          <View style={styles.picture}>
+            <Icon name="barn" size={28} color="primary" />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="subheading">{farm.name}</Text>
           <Text variant="secondary" color="textSecondary">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -34,11 +35,15 @@ export function ConfirmStep({ invite, onJoined }) {
       header={<AppBar title={t('farms.join.title')} onBack={navigation.goBack} />}
       footer={footer}
     >
-      <EmptyState
-        icon="barn"
-        title={t('farms.join.question', { farm: invite.farmName })}
-        message={t('farms.join.invitedBy', { name: invite.ownerName })}
-      />
+      {/* The wrapper stops EmptyState from growing, so the terms stay next to the question. */}
+      <View>
+        {' '}
+        <EmptyState
+          icon="barn"
+          title={t('farms.join.question', { farm: invite.farmName })}
+          message={t('farms.join.invitedBy', { name: invite.ownerName })}
+        />
+      </View>
       <RowGroup>
         <ListRow
           icon="clipboard-text-outline"

@@ -34,7 +34,7 @@ export function DownloadStep({ invite: { farmId, farmName } }) {
         <EmptyState
           icon="cloud-download-outline"
           title={joinedText}
-          message={`${t('farms.join.downloadFailed')}\n${download.errorMessage}`}
+          message={`${t('farms.join.downloadFailed')}\n\n${download.errorMessage}`}
           action={{ label: t('common.tryAgain'), onPress: download.run }}
         />
       ) : (

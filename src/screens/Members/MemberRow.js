@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
-import { spacing } from '../../styles';
+import { spacing, useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { RoleBadge } from '../shared/RoleBadge';
 import { MemberMenu } from './MemberMenu';
@@ -11,10 +11,11 @@ import { MemberMenu } from './MemberMenu';
 export function MemberRow({ farm, member, hasActions }) {
   const { t } = useTranslation();
   const { userId } = useWorkspace();
+  const isTextEnlarged = useIsTextEnlarged();
   return (
     <View style={styles.row}>
       <View accessible style={styles.person}>
-        <Avatar name={member.name} />
+        {!isTextEnlarged && <Avatar name={member.name} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{member.name}</Text>
           {Boolean(member.organisation) && (

@@ -31,19 +31,19 @@ export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
     fieldsByErrorCode: { invalid_code: 'code' },
   });
   const isCodeExpected = initialCode === '';
+  const wasCodeSent = isCodeExpected && Boolean(recipient);
+  const introduction = isCodeExpected
+    ? t('account.reset.confirmIntroduction')
+    : t('account.reset.linkIntroduction');
 
   return (
     <ApiFormScreen
       title={t('account.reset.title')}
-      introduction={
-        isCodeExpected
-          ? t('account.reset.confirmIntroduction')
-          : t('account.reset.linkIntroduction')
-      }
+      introduction={!wasCodeSent && introduction}
       form={form}
       submitButton={{ label: t('account.reset.submit') }}
     >
-      {isCodeExpected && recipient && (
+      {wasCodeSent && (
         <Banner
           tone="primary"
           icon="email-check-outline"

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TitleBar } from '../../components/TitleBar';
 import { ROUTES } from '../../navigation/routes';
+import { useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 import { HelpSection } from './HelpSection';
@@ -19,6 +20,7 @@ import { SyncNowRow } from './SyncNowRow';
 export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { platform, getUser } = useWorkspace();
+  const isTextEnlarged = useIsTextEnlarged();
   const { name, organisation, email } = getUser();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const createRouteOpener = (routeName) => () => navigation.navigate(routeName);
@@ -28,7 +30,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
       <SignInAgainBanner />
       <RowGroup>
         <ListRow
-          leading={<Avatar name={name} />}
+          leading={!isTextEnlarged && <Avatar name={name} />}
           title={name}
           subtitle={organisation}
           email={email}

@@ -4,19 +4,26 @@ import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../styles';
 
-const COMPACT_WINDOW_HEIGHT = 760;
+/** From the tallest window down. A smaller hero keeps the form in view. */
+const LAYOUTS = [
+  { minimumHeight: 1000, logoHeight: 240, titleVariant: 'display', paddingVertical: 64 },
+  { minimumHeight: 760, logoHeight: 150, titleVariant: 'display', paddingVertical: spacing.xl },
+  { minimumHeight: 0, logoHeight: 64, titleVariant: 'title', paddingVertical: spacing.md },
+];
 
 export function Hero() {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A smaller logo keeps the form in view on a short screen.
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const { logoHeight, titleVariant, paddingVertical } = LAYOUTS.find(
+    (layout) => height / fontScale >= layout.minimumHeight,
+  );
   return (
-    <View style={[styles.hero, isCompact && styles.compact]}>
-      <Logo height={isCompact ? 64 : 150} />
+    <View style={[styles.hero, { paddingVertical }]}>
+      <Logo height={logoHeight} />
       <Text
         role="heading"
-        variant={isCompact ? 'title' : 'display'}
+        variant={titleVariant}
         color="onFeature"
         maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
       >
@@ -37,10 +44,9 @@ const useStyles = createStylesHook((colors) => ({
   hero: {
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
     backgroundColor: colors.feature,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  compact: { paddingTop: spacing.md, paddingBottom: spacing.lg },
 }));

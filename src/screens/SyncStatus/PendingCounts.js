@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsTextEnlarged } from '../../styles';
 import { Section } from './Section';
 
 const ICONS = {
@@ -11,12 +12,20 @@ const ICONS = {
   Photo: 'camera-outline',
 };
 
-function CountBadge({ count }) {
+function CountRow({ table, count }) {
   const { t } = useTranslation();
-  return count > 0 ? (
-    <Badge tone="warning" label={t('sync.pending.count', { count })} />
-  ) : (
-    <Badge tone="primary" icon="check" label={t('sync.pending.none')} />
+  const isTextEnlarged = useIsTextEnlarged();
+  const badge =
+    count > 0
+      ? { tone: 'warning', label: t('sync.pending.count', { count }) }
+      : { tone: 'primary', icon: 'check', label: t('sync.pending.none') };
+  return (
+    <ListRow
+      icon={ICONS[table]}
+      title={t(`sync.pending.table.${table}`)}
+      subtitle={isTextEnlarged && badge.label}
+      trailing={!isTextEnlarged && <Badge {...badge} />}
+    />
   );
 }
 
@@ -26,12 +35,7 @@ export function PendingCounts({ counts }) {
     <Section title={t('sync.pending.title')}>
       <RowGroup>
         {Object.entries(counts).map(([table, count]) => (
-          <ListRow
-            key={table}
-            icon={ICONS[table]}
-            title={t(`sync.pending.table.${table}`)}
-            trailing={<CountBadge count={count} />}
-          />
+          <CountRow key={table} table={table} count={count} />
         ))}
       </RowGroup>
     </Section>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 import { FailedPhotos } from './FailedPhotos';
 import { LostFarm } from './LostFarm';
 import { PendingCounts } from './PendingCounts';
@@ -15,21 +15,22 @@ export const SyncStatusScreen = observer(function SyncStatusScreen({ navigation 
   const { t } = useTranslation();
   const { syncStore, isAuthorized } = useWorkspace();
   const { lostFarms, rejections, failedPhotos } = syncStore.problems;
+  const footer = isAuthorized() ? (
+    <Button
+      icon="sync"
+      label={t('sync.syncNow')}
+      isLoading={syncStore.status === 'syncing'}
+      onPress={() => syncStore.syncNow()}
+    />
+  ) : (
+    <Button
+      label={t('account.signInAgain.title')}
+      onPress={() => navigation.navigate(ROUTES.SignInAgain)}
+    />
+  );
   return (
-    <Screen
-      header={<AppBar title={t('sync.title')} onBack={navigation.goBack} />}
-      footer={
-        <Button
-          icon="sync"
-          label={t('sync.syncNow')}
-          isLoading={syncStore.status === 'syncing'}
-          disabled={!isAuthorized()}
-          onPress={() => syncStore.syncNow()}
-        />
-      }
-    >
+    <Screen header={<AppBar title={t('sync.title')} onBack={navigation.goBack} />} footer={footer}>
       <StatusCard />
-      <SignInAgainBanner />
       {lostFarms.map((farm) => (
         <LostFarm key={farm.id} farm={farm} />
       ))}
