@@ -37,7 +37,6 @@ export function ConfirmStep({ invite, onJoined }) {
     >
       {/* The wrapper stops EmptyState from growing, so the terms stay next to the question. */}
       <View>
-        {' '}
         <EmptyState
           icon="barn"
           title={t('farms.join.question', { farm: invite.farmName })}
