@@ -47,7 +47,12 @@ export function PreviewPage() {
       </aside>
       <main>
         {devices.map((device) => (
-          <DeviceFrame key={device.id} device={device} options={options} />
+          <DeviceFrame
+            key={device.id}
+            device={device}
+            deviceCount={devices.length}
+            options={options}
+          />
         ))}
       </main>
       <aside>

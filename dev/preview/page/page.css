@@ -99,6 +99,7 @@ pre {
 
 .actions {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   margin-top: 8px;
 }
@@ -112,6 +113,7 @@ button {
   font:
     13px Inter-SemiBold,
     sans-serif;
+  white-space: nowrap;
   cursor: pointer;
 }
 button:hover {
