@@ -69,7 +69,7 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={20} color={content} />}
+      {trailingIcon && !isTextEnlarged && <Icon name={trailingIcon} size={20} color={content} />}
     </Touchable>
   );
 }
