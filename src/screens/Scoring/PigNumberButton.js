@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../styles';
 import { NumberPadSheet } from './NumberPadSheet';
 import { useScoring } from './ScoringContext';
 
-// Longer numbers need smaller type to fit beside the tools on a narrow screen.
+// Longer numbers need smaller type, and the pencil's room, to fit beside the tools on a narrow screen.
 const LARGEST_SHORT_NUMBER = 99;
 const LARGEST_MEDIUM_NUMBER = 999;
 
@@ -41,7 +41,7 @@ export const PigNumberButton = observer(function PigNumberButton() {
           >
             {pigNo}
           </Text>
-          {!isLocked && <Icon name="pencil-outline" size={15} />}
+          {!isLocked && pigNo <= LARGEST_SHORT_NUMBER && <Icon name="pencil-outline" size={15} />}
         </View>
       </Touchable>
       {isEditing && (

@@ -10,9 +10,11 @@ import { ScoreButton } from './ScoreButton';
 import { useHeightClass } from './useHeightClass';
 import { useScaleNote } from './useScaleNote';
 
-const THUMBNAIL_HEIGHTS = { compact: 56, regular: 128, tall: 260 };
+const THUMBNAIL_HEIGHTS = { compact: 76, regular: 128, tall: 260 };
 
-const GRADE_ROWS = [ILEITIS_GRADES.slice(0, 2), ILEITIS_GRADES.slice(2)];
+// On a short screen two rows would crop the mucosa out of each picture.
+const SINGLE_ROW = [ILEITIS_GRADES];
+const TWO_ROWS = [ILEITIS_GRADES.slice(0, 2), ILEITIS_GRADES.slice(2)];
 
 export const IntestinePanel = observer(function IntestinePanel() {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export const IntestinePanel = observer(function IntestinePanel() {
   return (
     <OrganPanel organ="intestine">
       <ScaleGroup title={title} note={useScaleNote(t('scoring.ileitisNote'))}>
-        {GRADE_ROWS.map((grades) => (
+        {(heightClass === 'compact' ? SINGLE_ROW : TWO_ROWS).map((grades) => (
           <ScaleRow key={grades[0]}>{grades.map(renderGrade)}</ScaleRow>
         ))}
       </ScaleGroup>

@@ -44,7 +44,7 @@ export const ScoreButton = memo(function ScoreButton({
           height={thumbnailHeight}
         />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, Boolean(caption) && styles.captionedTexts]}>
         <Text variant="subheading" color={isSelected ? 'onPrimary' : 'text'} {...textProps}>
           {label}
         </Text>
@@ -79,4 +79,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   disabled: { opacity: 0.5 },
   texts: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 3 },
+  // Labels stay level when the captions of a row differ in line count.
+  captionedTexts: { justifyContent: 'flex-start' },
 }));
