@@ -89,7 +89,7 @@ describe('a new session', () => {
     const app = await renderSetup((workspace) =>
       createSession(workspace, { lungMethod: 'LOBE7_0_5' }),
     );
-    await press('Use that method');
+    await press('Switch');
     expect((await startScoring(app)).lungMethod).toBe('LOBE7_0_5');
   });
 
@@ -149,6 +149,6 @@ test('"Next batch" offers the lung method of another farm that is chosen', async
     await createSession(app.workspace, { farmId, lungMethod: 'LOBE_PERCENT' });
   });
   await selectOption('Farm', 'Brook End');
-  await press('Use that method');
+  await press('Switch');
   expect((await startScoring(app)).lungMethod).toBe('LOBE_PERCENT');
 });
