@@ -3,7 +3,7 @@ import { createEmailPrefix } from '../../dev/demo/demoUsers';
 import { expect, test } from './support/fixtures';
 import { downloadSharedFile } from './support/shareSheet';
 
-const TEST_TIMEOUT_MS = 600_000;
+const TEST_TIMEOUT_MS = 360_000;
 const PASSWORD = 'a long enough password';
 const FIRST_BATCH = { pigCount: 100, pneumoniaInterval: 4, photoPigNumbers: [4, 40, 80] };
 const SECOND_BATCH = { pigCount: 10, pneumoniaInterval: 2, photoPigNumbers: [] };
@@ -40,6 +40,8 @@ test("a vet's full day, from registration to account deletion", async ({ openDev
   const colleague = { name: 'Test Manager', email: `${emailPrefix}manager@farm.example` };
   const phone = await openDevice();
   const colleaguePhone = await openDevice();
+  // Chromium slows the frames of a background tab, and each tap waits for two.
+  await phone.frame.bringToFront();
 
   await test.step('register', () => register(phone, vet));
 
