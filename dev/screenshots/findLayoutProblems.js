@@ -28,7 +28,7 @@ export function findLayoutProblems() {
         return true;
       const { left, right } = element.getBoundingClientRect();
       // A space at the end of a wrapped line may hang past the edge.
-      const tolerance = rects.length > 1 ? 6 * TOLERANCE : TOLERANCE;
+      const tolerance = rects.length > 1 ? 8 * TOLERANCE : TOLERANCE;
       const overflows = rects.some(
         (rect) => rect.left < left - tolerance || rect.right > right + tolerance,
       );

@@ -61,7 +61,7 @@ export const scenarios = {
     await device.tap('1');
     await device.tap('common.save');
     await capture('duplicate');
-    for (const digit of '208') await device.tap(digit);
+    for (const digit of '1208') await device.tap(digit);
     await device.tap('common.save');
     await takePhoto(device);
     await device.getControl('scoring.viewPhoto').waitFor();

@@ -7,22 +7,18 @@ async function reconnect(device) {
   await device.setAirplaneMode(false);
 }
 
-async function pressSessionMenuItem(device, name) {
-  await device.tap('common.moreActions');
-  await device.tap(name);
-}
-
 export const scenarios = {
-  async home(device, { capture, page }) {
+  async home(device, { capture }) {
     await capture('synced');
-    await page.route(PULL_REQUESTS, (route) => route.fulfill({ status: 503 }));
-    await reconnect(device);
-    await device.getText('home.sync.failed').waitFor();
-    await capture('failed');
     await device.setAirplaneMode(true);
     await device.tap('home.continueAtPig', { pigNo: 37 });
     await advancePig(device);
     await device.tap('common.back');
+  },
+  async homeFailed(device, { page }) {
+    await page.route(PULL_REQUESTS, (route) => route.fulfill({ status: 503 }));
+    await reconnect(device);
+    await device.getText('home.sync.failed').waitFor();
   },
   async homeSyncing(device, { page }) {
     // The request is never answered, so the device never becomes idle.
@@ -58,11 +54,13 @@ export const scenarios = {
   },
   async setupExisting(device, { capture }) {
     await device.tap('Oak Hill · PM-31');
-    await pressSessionMenuItem(device, 'results.detail.editSession');
+    await device.tap('common.moreActions');
+    await device.tap('results.detail.editSession');
     await device.getText('sessionSetup.methodLocked').waitFor();
     await capture('methodLocked');
     await device.tap('common.back');
-    await pressSessionMenuItem(device, 'results.detail.nextBatch');
+    await device.tap('common.moreActions');
+    await device.tap('results.detail.nextBatch');
     await device.getText('sessionSetup.sameSetup').waitFor();
   },
   setupErrors: {
