@@ -1,5 +1,5 @@
 import { ORGANS } from '../../src/domain/organs';
-import { REPEATED_ADVANCE_MS } from '../../src/stores/scoring/PigNavigator';
+import { REPEATED_ADVANCE_MS } from '../../src/stores/scoring/PigCursor';
 
 /** Starts a session from Home, on a farm that is created with it unless it exists. */
 export async function startSession(

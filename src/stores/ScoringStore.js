@@ -2,7 +2,7 @@ import { actionBound, makeObservable, observableRef, runInAction } from 'mobx';
 import { listUnscoredOrgans } from '../domain/pigs';
 import { OpenPig } from './scoring/OpenPig';
 import { PigEditor } from './scoring/PigEditor';
-import { PigNavigator } from './scoring/PigNavigator';
+import { PigCursor } from './scoring/PigCursor';
 import { PigWriter } from './scoring/PigWriter';
 import { watchExternalChanges } from './scoring/watchExternalChanges';
 
@@ -15,7 +15,7 @@ const TARGET_KEY = 'scoringTarget';
 export class ScoringStore {
   /** The target that is open, or that was when the app was last killed. */
   interruptedTarget = null;
-  /** `{ editor, navigator }` once open; null when the session or pig no longer exists. */
+  /** `{ editor, cursor }` once open; null when the session or pig no longer exists. */
   scoring = undefined;
   openError = null;
 
@@ -123,7 +123,7 @@ export class ScoringStore {
     const { writer } = this;
     const editor = new PigEditor({ session, openPig, writer, isSinglePig });
     const { haptics } = platform;
-    const navigator = new PigNavigator({ editor, openPig, writer, pigRepository, haptics });
+    const cursor = new PigCursor({ editor, openPig, writer, pigRepository, haptics });
     const unscoredOrgans = listUnscoredOrgans(openPig.pig);
     editor.setView({
       skippedOrgans: position?.skippedOrgans.filter((organ) => unscoredOrgans.includes(organ)),
@@ -132,7 +132,7 @@ export class ScoringStore {
       editor.savePig(openPig.pig);
     }
     this.#openPig = openPig;
-    this.scoring = { editor, navigator };
+    this.scoring = { editor, cursor };
     this.#unsubscribe = watchExternalChanges({ ...this.#workspace, editor, openPig, writer });
   }
 }

@@ -74,8 +74,8 @@ describe('a pig whose scores have not been pulled yet', () => {
   });
 
   test('is not deleted by passing it', async () => {
-    const { navigator, advance, listStoredPigs } = await openScoring({ pigs });
-    await navigator.goToPreviousPig();
+    const { cursor, advance, listStoredPigs } = await openScoring({ pigs });
+    await cursor.goToPreviousPig();
     await advance('goToNextPig');
     expect(await listStoredPigs()).toHaveLength(1);
   });

@@ -1,4 +1,4 @@
-import { REPEATED_ADVANCE_MS } from '../../src/stores/scoring/PigNavigator';
+import { REPEATED_ADVANCE_MS } from '../../src/stores/scoring/PigCursor';
 import { addCleanup } from './cleanups';
 
 /** Moves `Date.now` forward, so that the next advance does not count as a repeated tap. */

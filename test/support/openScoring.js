@@ -19,16 +19,16 @@ export async function openScoring({ pigs = [], ...sessionFields } = {}) {
   const sessionId = await createSession(workspace, sessionFields);
   await createPigs(workspace, sessionId, pigs);
   await scoringStore.open({ sessionId });
-  const { editor, navigator } = scoringStore.scoring;
+  const { editor, cursor } = scoringStore.scoring;
 
   return {
     workspace,
     sessionId,
     editor,
-    navigator,
+    cursor,
     advance(method = 'fillNormalAndAdvance') {
       skipRepeatedAdvanceWindow();
-      return navigator[method]();
+      return cursor[method]();
     },
     async listStoredPigs() {
       await scoringStore.writer.flush();

@@ -10,14 +10,14 @@ import { useScoring } from './ScoringContext';
 
 const FillNormalButton = observer(function FillNormalButton() {
   const { t } = useTranslation();
-  const { editor, navigator } = useScoring();
+  const { editor, cursor } = useScoring();
   return (
     <Button
       size="large"
       icon="check-all"
       label={editor.isUntouched ? t('scoring.allNormalNext') : t('scoring.restNormalNext')}
       disabled={editor.isLocked}
-      onPress={navigator.fillNormalAndAdvance}
+      onPress={cursor.fillNormalAndAdvance}
       style={styles.mainButton}
     />
   );
@@ -26,7 +26,7 @@ const FillNormalButton = observer(function FillNormalButton() {
 export const AdvanceBar = observer(function AdvanceBar({ isSinglePig, isLineMode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { editor, navigator } = useScoring();
+  const { editor, cursor } = useScoring();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (isSinglePig) {
@@ -48,7 +48,7 @@ export const AdvanceBar = observer(function AdvanceBar({ isSinglePig, isLineMode
         size="large"
         label={isLineMode ? t('domain.notScored') : t('scoring.nextPig')}
         disabled={editor.isLocked}
-        onPress={isLineMode ? () => setIsSheetOpen(true) : navigator.goToNextPig}
+        onPress={isLineMode ? () => setIsSheetOpen(true) : cursor.goToNextPig}
         style={styles.sideButton}
       />
       <FillNormalButton />

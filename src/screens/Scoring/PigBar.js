@@ -15,7 +15,7 @@ export const PigBar = observer(function PigBar({ isSinglePig, isLineMode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { settingsStore } = useWorkspace();
-  const { editor, navigator } = useScoring();
+  const { editor, cursor } = useScoring();
 
   function openReference() {
     const { activeOrgan: organ, lungMethod } = editor;
@@ -28,16 +28,16 @@ export const PigBar = observer(function PigBar({ isSinglePig, isLineMode }) {
         <IconButton
           icon="chevron-left"
           label={t('scoring.previousPig')}
-          disabled={!navigator.hasPreviousPig || editor.isLocked}
-          onPress={navigator.goToPreviousPig}
+          disabled={!cursor.hasPreviousPig || editor.isLocked}
+          onPress={cursor.goToPreviousPig}
         />
       )}
       <PigNumberButton />
       <ToolButton
         icon="undo"
         label={t('scoring.undo')}
-        disabled={!navigator.canUndo}
-        onPress={navigator.undo}
+        disabled={!cursor.canUndo}
+        onPress={cursor.undo}
       />
       <PhotoButton />
       <ToolButton icon="book-open-outline" label={t('scoring.reference')} onPress={openReference} />

@@ -11,7 +11,7 @@ import { useScoring } from './ScoringContext';
 export const ScoringBanners = observer(function ScoringBanners() {
   const { t } = useTranslation();
   const { scoringStore, photoStore, platform } = useWorkspace();
-  const { editor, navigator } = useScoring();
+  const { editor, cursor } = useScoring();
   const reopening = useAsyncAction(scoringStore.reopenSession);
 
   const banners = [
@@ -27,8 +27,8 @@ export const ScoringBanners = observer(function ScoringBanners() {
       message: reopening.errorMessage ?? t('scoring.completed'),
       action: { label: t('common.reopen'), onPress: () => reopening.run() },
     },
-    navigator.hasReadFailed && { tone: 'danger', message: t('scoring.readFailed') },
-    navigator.isSessionFull && { tone: 'warning', message: t('scoring.sessionFull') },
+    cursor.hasReadFailed && { tone: 'danger', message: t('scoring.readFailed') },
+    cursor.isSessionFull && { tone: 'warning', message: t('scoring.sessionFull') },
     photoStore.isCameraDenied && {
       tone: 'warning',
       icon: 'camera-off-outline',

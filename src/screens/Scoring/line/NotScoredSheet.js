@@ -12,7 +12,7 @@ const ROW_STYLE = { minHeight: sizes.advanceButton, paddingHorizontal: spacing.l
 /** Marks an organ or the whole pig as missed. Each choice closes the sheet, to save a tap. */
 export const NotScoredSheet = observer(function NotScoredSheet({ onClose }) {
   const { t } = useTranslation();
-  const { editor, navigator } = useScoring();
+  const { editor, cursor } = useScoring();
   const { organs } = editor.session;
 
   const closeAfter = (action) => () => {
@@ -25,7 +25,7 @@ export const NotScoredSheet = observer(function NotScoredSheet({ onClose }) {
       size="large"
       icon="debug-step-over"
       label={t('scoring.skipPig')}
-      onPress={closeAfter(navigator.skipPig)}
+      onPress={closeAfter(cursor.skipPig)}
     />
   );
   return (

@@ -6,11 +6,11 @@ import {
   revertPigEdit,
 } from '../../domain/pigs';
 
-/** A second advance within this time is a bounce of the glove, and is ignored. */
+/** A second advance within this time is an accidental double tap, and is ignored. */
 export const REPEATED_ADVANCE_MS = 300;
 
 /** Moves between the pigs of a session: next, previous and Undo. */
-export class PigNavigator {
+export class PigCursor {
   /** The pigs that "Previous pig" left, latest last. Advancing returns through them. */
   returnPigs = [];
   isSessionFull = false;
@@ -73,7 +73,7 @@ export class PigNavigator {
     const { numbers } = this.#openPig;
     const pigNo = numbers.findPreviousNumber(this.#editor.pigNo);
     const pigId = numbers.findPigId(pigNo);
-    return this.#withStoredPig(pigId, (storedPig) => {
+    return this.#readStoredPig(pigId, (storedPig) => {
       const { pig } = this.#openPig;
       this.#leavePig(pig);
       this.returnPigs = [
@@ -82,7 +82,7 @@ export class PigNavigator {
       ];
       this.#showPig({ pigId, pigNo, storedPig });
       // An organ that was left unscored must not turn normal when the vet moves on again.
-      this.#arrive({ skippedOrgans: listUnscoredOrgans(this.#openPig.pig) });
+      this.#startEditing({ skippedOrgans: listUnscoredOrgans(this.#openPig.pig) });
     });
   }
 
@@ -91,7 +91,7 @@ export class PigNavigator {
     if (entry.pigId === this.#openPig.pig.id) {
       return this.#revertEntry(entry);
     }
-    return this.#withStoredPig(entry.pigId, (storedPig) => {
+    return this.#readStoredPig(entry.pigId, (storedPig) => {
       this.#showPig({ pigId: entry.pigId, pigNo: entry.after.pigNo, storedPig });
       this.#revertEntry(entry);
     });
@@ -113,16 +113,16 @@ export class PigNavigator {
     this.isSessionFull = pigNo === null;
     if (pigNo !== null) {
       this.#openPig.showBlankPig(pigNo);
-      this.#arrive();
+      this.#startEditing();
     }
   }
 
   #goToReturnPig() {
     const returnPig = this.returnPigs.at(-1);
-    return this.#withStoredPig(returnPig.pigId, (storedPig) => {
+    return this.#readStoredPig(returnPig.pigId, (storedPig) => {
       this.returnPigs = this.returnPigs.slice(0, -1);
       this.#showPig({ ...returnPig, storedPig });
-      this.#arrive(returnPig.view);
+      this.#startEditing(returnPig.view);
     });
   }
 
@@ -146,14 +146,14 @@ export class PigNavigator {
     }
   }
 
-  #arrive(view) {
+  #startEditing(view) {
     this.hasReadFailed = false;
     this.#editor.setView(view);
     this.#editor.savePig(this.#openPig.pig);
   }
 
   /** Reads a pig for `onRead`, unless a save has failed or the vet acts again in the meantime. */
-  async #withStoredPig(pigId, onRead) {
+  async #readStoredPig(pigId, onRead) {
     const { revision } = this.#writer;
     if (!(await this.#writer.flush())) {
       return;

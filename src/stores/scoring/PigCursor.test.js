@@ -50,10 +50,10 @@ describe('advancing', () => {
   });
 
   test('a second advance at the same moment is ignored', async () => {
-    const { editor, navigator } = await openScoring();
+    const { editor, cursor } = await openScoring();
     jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-    navigator.fillNormalAndAdvance();
-    navigator.fillNormalAndAdvance();
+    cursor.fillNormalAndAdvance();
+    cursor.fillNormalAndAdvance();
     expect(editor.pigNo).toBe(2);
   });
 
@@ -80,26 +80,26 @@ describe('advancing', () => {
 
 describe('the previous pig', () => {
   test('shows its stored scores', async () => {
-    const { editor, navigator } = await openScoring({
+    const { editor, cursor } = await openScoring({
       pigs: [{ scores: { lung: { pleurisy: 2 } } }],
     });
-    await navigator.goToPreviousPig();
+    await cursor.goToPreviousPig();
     expect(editor.getScore('lung').pleurisy).toBe(2);
   });
 
   test('keeps its unscored organs null when the vet moves on', async () => {
-    const { navigator, advance, listStoredPigs } = await openScoring({
+    const { cursor, advance, listStoredPigs } = await openScoring({
       pigs: [{ scores: { lung: {} } }],
     });
-    await navigator.goToPreviousPig();
+    await cursor.goToPreviousPig();
     await advance();
     expect((await listStoredPigs()).map(listScoredOrgans)).toEqual([['lung']]);
   });
 
   test('leads back to the half-scored pig that was left', async () => {
-    const { editor, navigator, advance } = await openScoring({ pigs: [{}] });
+    const { editor, cursor, advance } = await openScoring({ pigs: [{}] });
     editor.setLobeValue('accessory', 4);
-    await navigator.goToPreviousPig();
+    await cursor.goToPreviousPig();
     await advance();
     expect([editor.pigNo, editor.getScore('lung').total]).toEqual([2, 4]);
   });
@@ -107,32 +107,32 @@ describe('the previous pig', () => {
 
 describe('Undo', () => {
   test('takes back one tap', async () => {
-    const { editor, navigator, listStoredPigs } = await openScoring();
+    const { editor, cursor, listStoredPigs } = await openScoring();
     editor.setLobeValue('cranialLeft', 1);
     editor.setLobeValue('cranialRight', 3);
-    navigator.undo();
+    cursor.undo();
     expect(await listStoredPigs()).toMatchObject([{ scores: { lung: { total: 1 } } }]);
   });
 
   test('returns to the pig before an advance, without the normal scores it added', async () => {
-    const { editor, navigator, advance, listStoredPigs } = await openScoring();
+    const { editor, cursor, advance, listStoredPigs } = await openScoring();
     editor.setLobeValue('cranialLeft', 1);
     advance();
-    await navigator.undo();
+    await cursor.undo();
     expect(editor.pigNo).toBe(1);
     expect((await listStoredPigs()).map(listScoredOrgans)).toEqual([['lung']]);
   });
 
   test('takes back a whole note at once', async () => {
-    const { editor, navigator } = await openScoring();
+    const { editor, cursor } = await openScoring();
     editor.setNotes('T');
     editor.setNotes('Torn');
-    navigator.undo();
+    cursor.undo();
     expect(editor.notes).toBeNull();
   });
 
   test('keeps a finding that a colleague added in the meantime', async () => {
-    const { workspace, editor, navigator, advance, listStoredPigs } = await openScoring({
+    const { workspace, editor, cursor, advance, listStoredPigs } = await openScoring({
       organs: ['lung'],
     });
     advance();
@@ -140,7 +140,7 @@ describe('Undo', () => {
     const intestine = { ileitisGrade: 2, segment: 'ileum' };
     const after = { ...before, scores: { ...before.scores, intestine } };
     await workspace.pigRepository.savePigs({ changes: [{ before, after }] });
-    await navigator.undo();
+    await cursor.undo();
     expect(editor.pigNo).toBe(1);
     expect(await listStoredPigs()).toMatchObject([{ scores: { lung: null, intestine } }]);
   });
@@ -162,8 +162,8 @@ describe('Undo', () => {
           ({ advance }) =>
             advance(method),
       ),
-      fc.constant(({ navigator, advance }) =>
-        navigator.hasPreviousPig ? navigator.goToPreviousPig() : advance(),
+      fc.constant(({ cursor, advance }) =>
+        cursor.hasPreviousPig ? cursor.goToPreviousPig() : advance(),
       ),
     );
     const property = fc.asyncProperty(
@@ -180,7 +180,7 @@ describe('Undo', () => {
           await runAction(scoring);
         }
         for (const expectedState of states.reverse()) {
-          await scoring.navigator.undo();
+          await scoring.cursor.undo();
           expect(await readState()).toEqual(expectedState);
         }
       },
