@@ -42,11 +42,11 @@ export function createApp(platform) {
     }, [rootStore]);
 
     // Starting again from Home keeps a faulty scoring screen from reopening in a loop.
-    const forgetScoringTarget = () => rootStore.authStore.workspace?.scoringStore.close();
+    const closeScoring = () => rootStore.authStore.workspace?.scoringStore.close();
 
     return (
       <AppProviders rootStore={rootStore}>
-        <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={forgetScoringTarget}>
+        <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={closeScoring}>
           <RootNavigator />
         </ErrorBoundary>
       </AppProviders>

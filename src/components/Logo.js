@@ -17,17 +17,17 @@ export function Logo({ height, background = 'feature' }) {
 }
 
 /** The logo on a teal disc that fills its parent, as the picture of an empty state. */
-export function LogoMedallion() {
+export function RoundLogo() {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.medallion}>
+    <View aria-hidden style={styles.circle}>
       <Logo height={88} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  medallion: {
+  circle: {
     width: '100%',
     height: '100%',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { fonts, getSeverityColors, useTheme } from '../styles';
 
 export const LUNG_ASPECT_RATIO = lungOutline.width / lungOutline.height;
 
-const Lobe = memo(function LobeShape({ lobeCode, severity, label, labelSize, gapColor }) {
+const Lobe = memo(function Lobe({ lobeCode, severity, label, labelSize, gapColor }) {
   const { colors } = useTheme();
   const { path, labelX, labelY } = lungOutline.lobes[lobeCode];
   const isScored = severity !== null;

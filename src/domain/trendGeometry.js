@@ -6,7 +6,7 @@ import { parseCalendarDate, toCalendarDate } from './calendarDate';
 import { calculateMedian } from './statistics';
 import { countValues } from './valueCounts';
 
-/** Above this many batches, a line through every one of them is a scribble. */
+/** Above this many batches, a line through every one of them is unreadable. */
 export const DENSE_POINT_COUNT = 40;
 const MOVING_MEDIAN_WINDOW = 15;
 

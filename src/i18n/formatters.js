@@ -62,11 +62,11 @@ function buildFormatters(language) {
 const formattersByLanguage = {};
 
 /** Date formatters take a calendar date (`YYYY-MM-DD`); `formatDateTime` takes a timestamp. */
-export function createFormatters(language) {
+export function getFormatters(language) {
   formattersByLanguage[language] ??= buildFormatters(language);
   return formattersByLanguage[language];
 }
 
 export function useFormatters() {
-  return createFormatters(useTranslation().i18n.language);
+  return getFormatters(useTranslation().i18n.language);
 }

@@ -1,11 +1,11 @@
 import { EXTREME_TIME_ZONES, setTimeZone } from '../../test/support/timeZone';
-import { createFormatters } from './formatters';
+import { getFormatters } from './formatters';
 import { getLanguageForLocale } from './languages';
 
-const english = createFormatters('en');
+const english = getFormatters('en');
 
 test('numbers use the decimal mark of the language', () => {
-  expect(createFormatters('de').formatNumber(1234.5, 2)).toBe('1.234,50');
+  expect(getFormatters('de').formatNumber(1234.5, 2)).toBe('1.234,50');
 });
 
 test('a percentage above zero never formats as 0', () => {

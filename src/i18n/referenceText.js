@@ -3,11 +3,11 @@ import { LUNG_METHODS } from '../domain/lungMethods';
 import { LIVER_FLAGS } from '../domain/organs';
 import { calculateImageTotals, SCALES } from '../domain/referenceImages';
 import { getTopic } from '../domain/referenceTopics';
-import { createFormatters } from './formatters';
+import { getFormatters } from './formatters';
 
 /** Words for scores, criteria and reference images. Lung scores follow the lung method `method`. */
 export function createReferenceText({ t, language, method }) {
-  const { formatPercent } = createFormatters(language);
+  const { formatPercent } = getFormatters(language);
   const formatWholePercent = (percent) => formatPercent(percent / 100);
 
   function formatValue(scale, value) {

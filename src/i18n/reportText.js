@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { createFormatters } from './formatters';
+import { getFormatters } from './formatters';
 import { createResultText } from './resultText';
 
 /** Returns `t`, the formatters, the result texts and the phrases that page and PDF share. */
 export function createReportText({ t, language }) {
-  const formatters = createFormatters(language);
+  const formatters = getFormatters(language);
 
   function describeComparison({ previousSession, lungMethods }) {
     if (lungMethods.length > 1) {

@@ -13,7 +13,8 @@ const UNITS = {
   score: { fractionDigits: 2, scale: 1, isPercent: false },
 };
 
-const roundsToAll = (value, unit) => unit === 'proportion' && value >= 0.995 && value < 1;
+const isRoundedUpToOneHundredPercent = (value, unit) =>
+  unit === 'proportion' && value >= 0.995 && value < 1;
 
 function countFractionDigits(value) {
   return [0, 1].find((digits) => Math.abs(value - Number(value.toFixed(digits))) < 1e-9) ?? 2;
@@ -39,7 +40,7 @@ export function createResultText(t, formatters) {
     if (value === null) {
       return scoredCount === 0 ? t('domain.notScored') : t('results.noneAffected');
     }
-    if (roundsToAll(value, unit)) {
+    if (isRoundedUpToOneHundredPercent(value, unit)) {
       return `>${formatAmount(HIGHEST_PARTIAL_PROPORTION, unit)}`;
     }
     const isMedianScore = METRICS[metricId].statistic === 'median' && unit === 'score';
@@ -58,7 +59,9 @@ export function createResultText(t, formatters) {
       return null;
     }
     const { scale, fractionDigits } = UNITS[unit];
-    const lower = roundsToAll(interval.lower, unit) ? HIGHEST_PARTIAL_PROPORTION : interval.lower;
+    const lower = isRoundedUpToOneHundredPercent(interval.lower, unit)
+      ? HIGHEST_PARTIAL_PROPORTION
+      : interval.lower;
     return `${formatNumber(lower * scale, fractionDigits)}–${formatAmount(interval.upper, unit)}`;
   }
 

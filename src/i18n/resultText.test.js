@@ -1,10 +1,9 @@
 import { calculateMetric } from '../domain/metrics';
 import { createI18n } from './createI18n';
-import { createFormatters } from './formatters';
+import { getFormatters } from './formatters';
 import { createResultText } from './resultText';
 
-const createText = (language) =>
-  createResultText(createI18n(language).t, createFormatters(language));
+const createText = (language) => createResultText(createI18n(language).t, getFormatters(language));
 
 const buildResult = (metricId, countsByTotal, lungMethod = 'LOBE7_0_4') =>
   calculateMetric(

@@ -33,10 +33,10 @@ export class AccountStore {
 
   /** Never rejects: the cached profile stays valid, and the next connection tries again. */
   syncInBackground() {
-    return this.#runInOrder(() => this.#sync()).catch(() => {});
+    return this.#runInOrder(() => this.#syncProfile()).catch(() => {});
   }
 
-  async #sync() {
+  async #syncProfile() {
     const defaultLungMethod = this.#credentials.unsentLungMethod;
     const user = await (defaultLungMethod
       ? this.#api.updateAccount({ defaultLungMethod })

@@ -85,7 +85,7 @@ export class AuthStore {
       if (this.workspace) return;
       try {
         const credentials = await Credentials.load(this.#platform.keyValueStorage);
-        if (credentials) await this.#open(credentials);
+        if (credentials) await this.#openAccount(credentials);
         else this.#setState({ status: 'signedOut' });
       } catch (error) {
         this.#reportOpenFailure(error);
@@ -94,11 +94,11 @@ export class AuthStore {
   }
 
   async signIn({ email, password }) {
-    await this.#accept(await this.#anonymousApi.login({ email, password }));
+    await this.#applyAuthentication(await this.#anonymousApi.login({ email, password }));
   }
 
   async register(fields) {
-    await this.#accept(await this.#anonymousApi.register(fields));
+    await this.#applyAuthentication(await this.#anonymousApi.register(fields));
   }
 
   requestPasswordReset(email) {
@@ -106,7 +106,9 @@ export class AuthStore {
   }
 
   async resetPassword({ code, password }) {
-    await this.#accept(await this.#anonymousApi.confirmPasswordReset({ code, password }));
+    await this.#applyAuthentication(
+      await this.#anonymousApi.confirmPasswordReset({ code, password }),
+    );
   }
 
   /** Erases the user's data from the phone only if all of it is known to be on the server. */
@@ -118,7 +120,11 @@ export class AuthStore {
   async deleteAccount({ password, anonymizeSharedSessions }) {
     await requestAccountDeletion(this.workspace.api, { password, anonymizeSharedSessions });
     await this.#runTransition(() =>
-      this.#close({ status: 'signedOut', keepsData: false, signOutNotice: 'accountDeleted' }),
+      this.#closeAccount({
+        status: 'signedOut',
+        keepsData: false,
+        signOutNotice: 'accountDeleted',
+      }),
     );
   }
 
@@ -150,21 +156,21 @@ export class AuthStore {
     });
   }
 
-  #accept({ token, user }) {
+  #applyAuthentication({ token, user }) {
     return this.#runTransition(async () => {
       if (user.id === this.user?.id) return this.credentials.update({ token, user });
       if (this.workspace) await this.#signOutAndClose('restoring');
       try {
         const credentials = new Credentials(this.#platform.keyValueStorage, { token, user });
         await credentials.save();
-        await this.#open(credentials);
+        await this.#openAccount(credentials);
       } catch (error) {
         this.#reportOpenFailure(error);
       }
     });
   }
 
-  async #open(credentials) {
+  async #openAccount(credentials) {
     const api = this.#createApi(credentials);
     const workspace = await this.#openWorkspace({
       userId: credentials.user.id,
@@ -184,12 +190,12 @@ export class AuthStore {
     }
     // A restore from backup rejects every token, and this phone may then hold the only copy of a row.
     const keepsData = this.isTokenRejected || (await hasPendingWork(workspace));
-    await this.#close({ status, keepsData, signOutNotice: keepsData ? 'workKept' : null });
+    await this.#closeAccount({ status, keepsData, signOutNotice: keepsData ? 'workKept' : null });
     // Sign-out must work offline. A token that is not revoked here is no longer stored, and expires.
     workspace.api.logout().catch(() => {});
   }
 
-  async #close({ status, keepsData, signOutNotice }) {
+  async #closeAccount({ status, keepsData, signOutNotice }) {
     const { credentials, workspace } = this;
     await credentials.remove();
     this.#setState({ ...NO_USER, status, signOutNotice });

@@ -10,7 +10,7 @@ import { loadSyncState, saveSyncState } from '../sync/syncState';
 
 const NO_PROBLEMS = { rejections: [], failedPhotos: [], lostFarms: [] };
 
-const sumCounts = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
+const sumPendingCounts = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 export class SyncStore {
   /** The number of records that are not yet safe on the server, by table name. */
@@ -60,7 +60,7 @@ export class SyncStore {
   }
 
   get pendingCount() {
-    return sumCounts(this.pendingCounts);
+    return sumPendingCounts(this.pendingCounts);
   }
 
   get lastError() {
@@ -116,7 +116,7 @@ export class SyncStore {
 
   /** Queries the database, whereas `pendingCount` can be one edit behind. */
   async countPending() {
-    return sumCounts(await this.#statusRepository.countPendingRecords());
+    return sumPendingCounts(await this.#statusRepository.countPendingRecords());
   }
 
   /** Puts a failed photo back in the upload queue, and resolves without waiting for the upload. */
@@ -176,7 +176,7 @@ export class SyncStore {
 
   async #refreshStatus() {
     const pendingCounts = await this.#statusRepository.countPendingRecords();
-    const hasPendingWork = sumCounts(pendingCounts) > 0;
+    const hasPendingWork = sumPendingCounts(pendingCounts) > 0;
     const problems = hasPendingWork ? await this.#statusRepository.listProblems() : NO_PROBLEMS;
     runInAction(() => Object.assign(this, { pendingCounts, problems }));
 

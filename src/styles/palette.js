@@ -41,5 +41,5 @@ export const palette = {
   plum600: '#A4436D',
   plum800: '#67204C',
 
-  cartilage: '#E9E2D8',
+  beige100: '#E9E2D8',
 };

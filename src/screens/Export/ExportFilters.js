@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { CustomPeriodFields, PeriodChip } from '../../components/PeriodFilter';
 import { SessionFilterChips } from '../shared/SessionFilterChips';
 
-export const ExportFilters = observer(function ExportFiltersView({ store }) {
+export const ExportFilters = observer(function ExportFilters({ store }) {
   const periodProps = {
     period: store.filters.period,
     onChange: (period) => store.setFilters({ period }),

@@ -16,7 +16,7 @@ function Caption({ children }) {
   );
 }
 
-export const ExportFooter = observer(function ExportFooterView({ store, sessions }) {
+export const ExportFooter = observer(function ExportFooter({ store, sessions }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const exportAction = useAsyncAction(() => store.exportSessions(sessions));

@@ -12,7 +12,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { ExportFooter } from './ExportFooter';
 import { SessionChecklist } from './SessionChecklist';
 
-export const ExportScreen = observer(function ExportScreenView({ navigation, route }) {
+export const ExportScreen = observer(function ExportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [store] = useState(() => new ExportStore(workspace, route.params?.sessionIds));

@@ -6,7 +6,7 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { FORMAT_NAMES } from '../../stores/ExportStore';
 import { spacing } from '../../styles';
 
-export const FormatPicker = observer(function FormatPickerView({ store }) {
+export const FormatPicker = observer(function FormatPicker({ store }) {
   const { t } = useTranslation();
   return (
     <Card role="radiogroup" aria-label={t('export.formatLabel')} style={styles.card}>

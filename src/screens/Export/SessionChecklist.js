@@ -11,7 +11,7 @@ import { createStylesHook, radius, spacing } from '../../styles';
 import { ExportFilters } from './ExportFilters';
 import { FormatPicker } from './FormatPicker';
 
-const SessionCheckbox = observer(function SessionCheckboxView({ store, session, isLast }) {
+const SessionCheckbox = observer(function SessionCheckbox({ store, session, isLast }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { LogoMedallion } from '../../components/Logo';
+import { RoundLogo } from '../../components/Logo';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -46,7 +46,7 @@ function FarmDetail({ farm, members, rows }) {
         <RecentSessions rows={rows} farmId={farm.id} />
       ) : (
         <EmptyState
-          picture={<LogoMedallion />}
+          picture={<RoundLogo />}
           title={t('home.emptyTitle')}
           message={t('home.emptyMessage')}
         />

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
-import { LogoMedallion } from '../../components/Logo';
+import { RoundLogo } from '../../components/Logo';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
 
@@ -22,7 +22,7 @@ export const NoSessions = observer(function NoSessions({ hasFarms }) {
   };
   return (
     <EmptyState
-      picture={<LogoMedallion />}
+      picture={<RoundLogo />}
       title={t('home.emptyTitle')}
       message={hasFarms ? t('home.emptyMessage') : t('home.noFarmMessage')}
       action={hasFarms ? undefined : joinAction}

@@ -42,7 +42,7 @@ function PhotoCheckbox({ photo, isChecked, disabled, onPress }) {
   );
 }
 
-export const PhotoPicker = observer(function PhotoPickerView({ store, photos }) {
+export const PhotoPicker = observer(function PhotoPicker({ store, photos }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const selectedPhotos = store.filterSelected(photos);

@@ -8,7 +8,7 @@ import { useToast } from '../../components/Toast';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 
-export const ReportFooter = observer(function ReportFooterView({ store, report }) {
+export const ReportFooter = observer(function ReportFooter({ store, report }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { shareSheet } = useWorkspace().platform;
