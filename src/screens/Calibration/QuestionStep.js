@@ -22,10 +22,10 @@ const MINIMUM_IMAGE_SIZE = 160;
 function QuestionImage({ image }) {
   const { t } = useTranslation();
   const [sideLength, setSideLength] = useState(MINIMUM_IMAGE_SIZE);
-  const measureStage = ({ nativeEvent: { layout } }) =>
+  const measureImageArea = ({ nativeEvent: { layout } }) =>
     setSideLength(Math.min(layout.width, layout.height));
   return (
-    <View onLayout={measureStage} style={styles.stage}>
+    <View onLayout={measureImageArea} style={styles.imageArea}>
       <ZoomableReferenceImage
         key={image.id}
         image={image}
@@ -119,6 +119,6 @@ export const QuestionStep = observer(function QuestionStep({ store, navigation }
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  stage: { flexGrow: 1, minHeight: MINIMUM_IMAGE_SIZE, alignItems: 'center' },
+  imageArea: { flexGrow: 1, minHeight: MINIMUM_IMAGE_SIZE, alignItems: 'center' },
   image: { position: 'absolute', borderRadius: radius.card },
 });

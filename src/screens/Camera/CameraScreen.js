@@ -97,10 +97,10 @@ export function CameraScreen({ navigation, route }) {
         isActive={isForeground}
         isFlashOn={isFlashOn}
         onError={setCameraError}
-        style={styles.stage}
+        style={styles.photoArea}
       />
       {isReviewing && (
-        <View style={[StyleSheet.absoluteFill, styles.stage]}>
+        <View style={[StyleSheet.absoluteFill, styles.photoArea]}>
           <PhotoFileImage
             source={{ uri: platform.files.getUri(temporaryPath) }}
             accessibilityLabel={t('photos.reviewLabel')}
@@ -113,5 +113,5 @@ export function CameraScreen({ navigation, route }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  stage: { flex: 1, backgroundColor: colors.media },
+  photoArea: { flex: 1, backgroundColor: colors.media },
 }));

@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { DeletePhotoDialog } from './DeletePhotoDialog';
-import { PhotoStage } from './PhotoStage';
+import { ZoomablePhoto } from './ZoomablePhoto';
 import { UploadBanner } from './UploadBanner';
 
 export function PhotoViewerScreen({ navigation, route }) {
@@ -57,7 +57,7 @@ export function PhotoViewerScreen({ navigation, route }) {
 
   return (
     <MediaScreen header={header} footer={isAwaitingUpload && <UploadBanner photo={photo} />}>
-      <PhotoStage photo={photo} />
+      <ZoomablePhoto photo={photo} />
       {isConfirmingDeletion && (
         <DeletePhotoDialog
           photo={photo}

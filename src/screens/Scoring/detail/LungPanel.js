@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { contentColumn, spacing } from '../../../styles';
 import { LobeScale } from './LobeScale';
-import { LungStage } from './LungStage';
+import { LungDiagramArea } from './LungDiagramArea';
 import { PleurisyScale } from './PleurisyScale';
 
 export function LungPanel() {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <LungStage />
+      <LungDiagramArea />
       <View style={styles.scales}>
         <LobeScale />
         <PleurisyScale />

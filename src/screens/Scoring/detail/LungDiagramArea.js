@@ -18,7 +18,7 @@ const ESTIMATE_MINIMUM_HEIGHT = 196;
 const SIDE_CLEARANCE = 52;
 
 /** The lobe diagram, as large as the screen allows, with the total and lung actions beside it. */
-export const LungStage = observer(function LungStage() {
+export const LungDiagramArea = observer(function LungDiagramArea() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isGraded } = LUNG_METHODS[useScoring().editor.lungMethod];
@@ -34,7 +34,7 @@ export const LungStage = observer(function LungStage() {
 
   const sideProps = { variant: 'label', color: 'textSecondary', maxFontSizeMultiplier: 1 };
   return (
-    <View style={styles.stage}>
+    <View style={styles.area}>
       <View style={styles.column} onLayout={fitDiagram}>
         <View style={styles.diagramLayer}>
           <View>
@@ -65,7 +65,7 @@ export const LungStage = observer(function LungStage() {
 });
 
 const useStyles = createStylesHook((colors) => ({
-  stage: {
+  area: {
     flexGrow: 1,
     minHeight: MINIMUM_HEIGHT,
     backgroundColor: colors.surface,

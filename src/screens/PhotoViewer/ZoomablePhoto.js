@@ -10,7 +10,7 @@ import { createStylesHook } from '../../styles';
 import { usePhotoFile } from '../hooks/usePhotoFile';
 import { PHOTO_STATUS_ICONS } from '../shared/photoStatusIcons';
 
-export const PhotoStage = observer(function PhotoStage({ photo }) {
+export const ZoomablePhoto = observer(function ZoomablePhoto({ photo }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, source, reload, reportImageError } = usePhotoFile(photo);
@@ -31,7 +31,7 @@ export const PhotoStage = observer(function PhotoStage({ photo }) {
     );
   }
   return (
-    <ZoomableView style={styles.stage}>
+    <ZoomableView style={styles.photoArea}>
       <PhotoFileImage
         source={source}
         // expo-image would decode at the view's size, which blurs the zoomed photo.
@@ -44,5 +44,5 @@ export const PhotoStage = observer(function PhotoStage({ photo }) {
 });
 
 const useStyles = createStylesHook((colors) => ({
-  stage: { flex: 1, backgroundColor: colors.media },
+  photoArea: { flex: 1, backgroundColor: colors.media },
 }));
