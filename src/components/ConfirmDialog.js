@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../styles';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { ErrorBanner } from './ErrorBanner';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -29,7 +29,7 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>
-          {Boolean(errorMessage) && <Banner tone="danger" message={errorMessage} />}
+          <ErrorBanner message={errorMessage} />
         </ScrollView>
         <ButtonRow>
           <Button

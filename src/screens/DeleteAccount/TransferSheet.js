@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
@@ -23,7 +23,7 @@ export function TransferSheet({ farm, onTransferred, onClose }) {
 
   const footer = (
     <>
-      {transfer.error && <Banner tone="danger" message={transfer.errorMessage} />}
+      <ErrorBanner message={transfer.errorMessage} />
       <Button
         label={t('account.delete.transferSubmit')}
         disabled={newOwner === null}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import fieldLimits from '../../domain/fieldLimits.json';
@@ -67,7 +67,7 @@ export function FarmForm({ farm, otherFarms, header }) {
   });
   const footer = (
     <>
-      {save.error && <Banner tone="danger" message={save.errorMessage} />}
+      <ErrorBanner message={save.errorMessage} />
       <Button
         label={farm ? t('common.save') : t('farms.form.create')}
         isLoading={save.isRunning}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -23,7 +23,7 @@ export function ConfirmStep({ invite, onJoined }) {
 
   const footer = (
     <>
-      {join.error && <Banner tone="danger" message={join.errorMessage} />}
+      <ErrorBanner message={join.errorMessage} />
       <ButtonRow>
         <Button variant="secondary" label={t('farms.join.decline')} onPress={navigation.goBack} />
         <Button label={t('farms.join.confirm')} isLoading={join.isRunning} onPress={join.run} />

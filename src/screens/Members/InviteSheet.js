@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
@@ -27,7 +27,7 @@ export function InviteSheet({ farm, onInvited, onClose }) {
   });
   const footer = (
     <>
-      {Boolean(form.errorMessage) && <Banner tone="danger" message={form.errorMessage} />}
+      <ErrorBanner message={form.errorMessage} />
       <Button
         label={t('farms.invite.submit')}
         isLoading={form.isSubmitting}

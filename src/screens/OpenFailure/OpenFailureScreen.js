@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
@@ -14,7 +14,7 @@ export function OpenFailureScreen() {
   const signOut = useAsyncAction(() => authStore.signOut());
   const footer = (
     <>
-      {signOut.error && <Banner tone="danger" message={signOut.errorMessage} />}
+      <ErrorBanner message={signOut.errorMessage} />
       <Button label={t('common.tryAgain')} isLoading={restore.isRunning} onPress={restore.run} />
       <Button variant="text" label={t('account.openFailure.otherAccount')} onPress={signOut.run} />
     </>

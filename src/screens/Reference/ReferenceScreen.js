@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -74,7 +75,7 @@ export const ReferenceScreen = observer(function ReferenceScreen({ navigation, r
           <ListRow icon="open-in-new" title={t('criteria.help')} onPress={() => openHelp.run()} />
         ) : null}
       </RowGroup>
-      {openHelp.error && <Banner tone="danger" message={openHelp.errorMessage} />}
+      <ErrorBanner message={openHelp.errorMessage} />
     </Screen>
   );
 });

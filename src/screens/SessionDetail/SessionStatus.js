@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { useAsyncAction } from '../hooks/useAsyncAction';
@@ -55,7 +56,7 @@ export function SessionStatus({ session, duplicates }) {
   const statusChange = useAsyncAction((status) =>
     sessionRepository.updateSession(session.id, { status }),
   );
-  const { errorMessage } = statusChange;
+
   return (
     <View style={styles.status}>
       <StatusActions
@@ -64,7 +65,7 @@ export function SessionStatus({ session, duplicates }) {
         onChangeStatus={statusChange.run}
       />
       {duplicates.length > 0 && <DuplicatesBanner session={session} duplicates={duplicates} />}
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={statusChange.errorMessage} />
     </View>
   );
 }

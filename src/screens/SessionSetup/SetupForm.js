@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -48,7 +48,7 @@ export function SetupForm({ header, farms, scoredOrgans, initialValues, sessionI
       {lastSession && !scoredOrgans.includes('lung') && (
         <LungMethodWarning control={control} lastSession={lastSession} />
       )}
-      {saving.errorMessage && <Banner tone="danger" message={saving.errorMessage} />}
+      <ErrorBanner message={saving.errorMessage} />
       <Button
         label={sessionId ? t('common.save') : t('sessionSetup.startScoring')}
         isLoading={saving.isRunning}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { spacing } from '../../styles';
@@ -9,7 +9,7 @@ export function Section({ title, errorMessage, children }) {
     <View style={styles.section}>
       <SectionHeading title={title} />
       <RowGroup>{children}</RowGroup>
-      {Boolean(errorMessage) && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ROUTES } from '../../navigation/routes';
 import { contentColumn, createStylesHook, spacing } from '../../styles';
 import { useApiForm } from '../hooks/useApiForm';
@@ -53,7 +54,7 @@ export const Welcome = observer(function Welcome() {
             <Banner tone={NOTICE_TONES[notice]} message={t(`account.signIn.notices.${notice}`)} />
           )}
           <SignInFields form={form} />
-          {isOnline && form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
+          {isOnline && <ErrorBanner message={form.errorMessage} />}
           <Button
             label={t('account.signIn.submit')}
             isLoading={form.isSubmitting}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { getSessionTitle } from '../../domain/sessions';
@@ -42,7 +42,7 @@ export function FailedPhotos({ photos }) {
           <FailedPhotoRow key={photo.id} photo={photo} onRetry={() => retry.run([photo])} />
         )}
       />
-      {Boolean(retry.error) && <Banner tone="danger" message={retry.errorMessage} />}
+      <ErrorBanner message={retry.errorMessage} />
       <Button
         variant="secondary"
         label={photos.length > 1 ? t('sync.failedPhotos.retryAll') : t('common.retry')}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../styles';
@@ -27,7 +28,7 @@ export const ApiFormScreen = observer(function ApiFormScreen({
   const footer = (
     <>
       {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('account.offline')} />}
-      {isOnline && form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
+      {isOnline && <ErrorBanner message={form.errorMessage} />}
       <Button
         isLoading={form.isSubmitting}
         disabled={!isOnline}
