@@ -8,3 +8,7 @@ export function isSessionEditable(session) {
 export function getSessionTitle(session) {
   return `${session.farmName} · ${session.batchId}`;
 }
+
+export function countPigs(sessions) {
+  return sessions.reduce((pigCount, session) => pigCount + session.pigCount, 0);
+}

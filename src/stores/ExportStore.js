@@ -1,5 +1,6 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import { createPeriod } from '../domain/periods';
+import { countPigs } from '../domain/sessions';
 import { EXPORT_FORMATS } from '../reports/export/exportFormats';
 import { writeExport } from '../reports/export/writeExport';
 import { getFileStem } from '../reports/fileNames';
@@ -7,10 +8,6 @@ import { getFileStem } from '../reports/fileNames';
 export const FORMAT_NAMES = Object.keys(EXPORT_FORMATS);
 
 const NO_FILTERS = { farmId: '', context: '', status: '', period: createPeriod('all') };
-
-export function countPigs(sessions) {
-  return sessions.reduce((pigCount, session) => pigCount + session.pigCount, 0);
-}
 
 export class ExportStore {
   format = FORMAT_NAMES[0];

@@ -4,8 +4,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { countPigs } from '../../domain/sessions';
 import { useFormatters } from '../../i18n/formatters';
-import { countPigs } from '../../stores/ExportStore';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 
 function Caption({ children }) {

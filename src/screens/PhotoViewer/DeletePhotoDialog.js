@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { ActionDialog } from '../shared/ActionDialog';
 
-export function DeletePhotoDialog({ photo, onDeleted, onCancel }) {
+export function DeletePhotoDialog({ photo, onDeleted, onClose }) {
   const { t } = useTranslation();
   const { photoRepository } = useWorkspace();
-  const deletion = useAsyncAction(async () => {
+
+  async function deletePhoto() {
     await photoRepository.deletePhoto(photo.id);
     onDeleted();
-  });
+  }
   return (
-    <ConfirmDialog
+    <ActionDialog
       isDestructive
       title={t('photos.deleteTitle')}
       message={t('photos.deleteMessage', {
@@ -19,10 +19,8 @@ export function DeletePhotoDialog({ photo, onDeleted, onCancel }) {
         organ: t(`domain.organ.${photo.organ}`),
       })}
       confirmLabel={t('common.delete')}
-      isLoading={deletion.isRunning}
-      errorMessage={deletion.errorMessage}
-      onConfirm={deletion.run}
-      onCancel={onCancel}
+      onConfirm={deletePhoto}
+      onClose={onClose}
     />
   );
 }

@@ -33,11 +33,6 @@ export function PhotoViewerScreen({ navigation, route }) {
     );
   }
 
-  function handleDeleted() {
-    setIsConfirmingDeletion(false);
-    navigation.goBack();
-  }
-
   const deleteButton = !isReadOnly && (
     <IconButton
       icon="trash-can-outline"
@@ -61,8 +56,8 @@ export function PhotoViewerScreen({ navigation, route }) {
       {isConfirmingDeletion && (
         <DeletePhotoDialog
           photo={photo}
-          onDeleted={handleDeleted}
-          onCancel={() => setIsConfirmingDeletion(false)}
+          onDeleted={navigation.goBack}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </MediaScreen>

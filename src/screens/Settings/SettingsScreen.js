@@ -75,7 +75,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
       <Text variant="secondary" color="textSecondary" align="center">
         {t('settings.version', { version: platform.deviceInfo.getAppVersion() })}
       </Text>
-      {isSigningOut && <SignOutDialog onCancel={() => setIsSigningOut(false)} />}
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
     </Screen>
   );
 });

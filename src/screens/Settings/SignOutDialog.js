@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { ActionDialog } from '../shared/ActionDialog';
 
 function getDialogTexts(t, pendingCount, isTokenRejected) {
   return pendingCount > 0
@@ -21,19 +20,17 @@ function getDialogTexts(t, pendingCount, isTokenRejected) {
       };
 }
 
-export const SignOutDialog = observer(function SignOutDialog({ onCancel }) {
+export const SignOutDialog = observer(function SignOutDialog({ onClose }) {
   const { t } = useTranslation();
   const { authStore } = useRootStore();
   const { pendingCount } = useWorkspace().syncStore;
-  const signOut = useAsyncAction(() => authStore.signOut());
+
   return (
-    <ConfirmDialog
+    <ActionDialog
       {...getDialogTexts(t, pendingCount, authStore.isTokenRejected)}
       isDestructive={pendingCount > 0}
-      isLoading={signOut.isRunning}
-      errorMessage={signOut.errorMessage}
-      onConfirm={signOut.run}
-      onCancel={onCancel}
+      onConfirm={() => authStore.signOut()}
+      onClose={onClose}
     />
   );
 });

@@ -3,34 +3,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { countPigs } from '../../domain/sessions';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { ActionDialog } from '../shared/ActionDialog';
 import { Section } from './Section';
 import { TruncatedRows } from './TruncatedRows';
 
-function DiscardFarmDialog({ farm, onCancel }) {
+function DiscardFarmDialog({ farm, onClose }) {
   const { t } = useTranslation();
   const { syncStore } = useWorkspace();
-  const discard = useAsyncAction(() => syncStore.discardLostFarm(farm.id));
-  const pigCount = farm.sessions.reduce((sum, session) => sum + session.pigCount, 0);
+
   return (
-    <ConfirmDialog
+    <ActionDialog
       isDestructive
       title={t('sync.lostFarm.discardTitle', { farm: farm.name })}
       message={t('sync.lostFarm.discardMessage', {
         count: farm.sessions.length,
-        pigs: t('domain.pigCount', { count: pigCount }),
+        pigs: t('domain.pigCount', { count: countPigs(farm.sessions) }),
       })}
       confirmLabel={t('sync.lostFarm.confirmDiscard')}
-      isLoading={discard.isRunning}
-      errorMessage={discard.errorMessage}
-      onConfirm={discard.run}
-      onCancel={onCancel}
+      onConfirm={() => syncStore.discardLostFarm(farm.id)}
+      onClose={onClose}
     />
   );
 }
@@ -72,7 +69,7 @@ export function LostFarm({ farm }) {
           onPress={() => setIsConfirming(true)}
         />
       </ButtonRow>
-      {isConfirming && <DiscardFarmDialog farm={farm} onCancel={() => setIsConfirming(false)} />}
+      {isConfirming && <DiscardFarmDialog farm={farm} onClose={() => setIsConfirming(false)} />}
     </Section>
   );
 }
