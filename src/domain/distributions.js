@@ -1,5 +1,11 @@
-import { createFieldSource, LIVER_SCORE_SOURCE, LIVER_SCORES } from './metrics';
-import { HEART_SEVERITIES, ILEITIS_GRADES, MILK_SPOT_BANDS, PLEURISY_GRADES } from './organs';
+import {
+  HEART_SEVERITIES,
+  ILEITIS_GRADES,
+  LIVER_SCORES,
+  MILK_SPOT_BANDS,
+  PLEURISY_GRADES,
+} from './organs';
+import { createFieldSource, SOURCES } from './scoreSources';
 import { sumCounts } from './statistics';
 import { countValues } from './valueCounts';
 
@@ -39,24 +45,12 @@ const MILK_SPOT_BINS = [
 const createGradeBins = (grades) => grades.map((grade) => [String(grade), grade]);
 
 export const DISTRIBUTIONS = {
-  lungTotal: {
-    ...createFieldSource('lung', 'total'),
-    getBins: (lungMethod) => LUNG_TOTAL_BINS[lungMethod],
-  },
-  percentAffected: { ...createFieldSource('lung', 'percentAffected'), getBins: () => PERCENT_BINS },
-  pleurisyGrade: {
-    ...createFieldSource('lung', 'pleurisy'),
-    getBins: () => createGradeBins(PLEURISY_GRADES),
-  },
-  ileitisGrade: {
-    ...createFieldSource('intestine', 'ileitisGrade'),
-    getBins: () => createGradeBins(ILEITIS_GRADES),
-  },
-  heartSeverity: {
-    ...createFieldSource('heart', 'severity'),
-    getBins: () => createGradeBins(HEART_SEVERITIES),
-  },
-  liverFindings: { ...LIVER_SCORE_SOURCE, getBins: () => createGradeBins(LIVER_SCORES) },
+  lungTotal: { ...SOURCES.lungTotal, getBins: (lungMethod) => LUNG_TOTAL_BINS[lungMethod] },
+  percentAffected: { ...SOURCES.percentAffected, getBins: () => PERCENT_BINS },
+  pleurisyGrade: { ...SOURCES.pleurisyGrade, getBins: () => createGradeBins(PLEURISY_GRADES) },
+  ileitisGrade: { ...SOURCES.ileitisGrade, getBins: () => createGradeBins(ILEITIS_GRADES) },
+  heartSeverity: { ...SOURCES.heartSeverity, getBins: () => createGradeBins(HEART_SEVERITIES) },
+  liverFindings: { ...SOURCES.liverFindings, getBins: () => createGradeBins(LIVER_SCORES) },
   milkSpotBand: {
     ...createFieldSource('liver', 'milkSpotBand', (band) => MILK_SPOT_BANDS.indexOf(band)),
     getBins: () => MILK_SPOT_BINS,

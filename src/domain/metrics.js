@@ -3,9 +3,10 @@ import {
   AFFECTED_SEGMENTS,
   HEART_SEVERITIES,
   ILEITIS_GRADES,
-  ORGAN_DEFINITIONS,
+  LIVER_SCORES,
   PLEURISY_GRADES,
 } from './organs';
+import { createFieldSource, SOURCES } from './scoreSources';
 import {
   calculateMean,
   calculateMeanInterval,
@@ -13,6 +14,7 @@ import {
   calculatePleurisyIndex,
   calculateWilsonInterval,
   getPleurisyIndexTerm,
+  isDorsocaudalPleurisy,
   sumCounts,
 } from './statistics';
 import { countValues } from './valueCounts';
@@ -47,29 +49,13 @@ const STATISTICS = {
   }),
 };
 
-/** A source reads one number from a score. `fields` are the score fields that `getValue` needs. */
-export function createFieldSource(organ, field, convertValue = (value) => value) {
-  return { organ, fields: [field], getValue: (score) => convertValue(score[field]) };
-}
-
-/** The liver's score is its number of findings. */
-export const LIVER_SCORES = [0, 1, 2, 3];
-
-export const LIVER_SCORE_SOURCE = {
-  organ: 'liver',
-  fields: ORGAN_DEFINITIONS.liver.fields,
-  getValue: ORGAN_DEFINITIONS.liver.getValue,
-};
-
 const definePrevalence = (source) => ({ ...source, statistic: 'prevalence' });
 
 const defineFinding = (organ, field, isPresent = Boolean) =>
   definePrevalence(createFieldSource(organ, field, (value) => Number(isPresent(value))));
 
-const lungTotal = createFieldSource('lung', 'total');
-const pleurisyGrade = createFieldSource('lung', 'pleurisy');
-const ileitisGrade = createFieldSource('intestine', 'ileitisGrade');
-const heartSeverity = createFieldSource('heart', 'severity');
+const { lungTotal, percentAffected, pleurisyGrade, ileitisGrade, heartSeverity, liverFindings } =
+  SOURCES;
 
 const lobeMetrics = LOBE_CODES.map((lobeCode) => [
   lobeCode,
@@ -87,13 +73,9 @@ export const METRICS = {
   meanLungTotal: { ...lungTotal, statistic: 'mean', isLungTotal: true },
   medianLungTotal: { ...lungTotal, statistic: 'median', isLungTotal: true },
   meanAffectedLungTotal: { ...lungTotal, statistic: 'meanAmongAffected', isLungTotal: true },
-  meanPercentAffected: {
-    ...createFieldSource('lung', 'percentAffected'),
-    statistic: 'mean',
-    isPercent: true,
-  },
+  meanPercentAffected: { ...percentAffected, statistic: 'mean', isPercent: true },
   pleurisy: definePrevalence(pleurisyGrade),
-  dorsocaudalPleurisy: defineFinding('lung', 'pleurisy', (grade) => grade >= 2),
+  dorsocaudalPleurisy: defineFinding('lung', 'pleurisy', isDorsocaudalPleurisy),
   meanPleurisyGrade: { ...pleurisyGrade, statistic: 'mean' },
   appIndex: {
     ...createFieldSource('lung', 'pleurisy', getPleurisyIndexTerm),
@@ -112,8 +94,8 @@ export const METRICS = {
   myocarditis: defineFinding('heart', 'myocarditis'),
   otherHeartFinding: defineFinding('heart', 'other'),
 
-  liverFinding: definePrevalence(LIVER_SCORE_SOURCE),
-  meanLiverFindings: { ...LIVER_SCORE_SOURCE, statistic: 'mean' },
+  liverFinding: definePrevalence(liverFindings),
+  meanLiverFindings: { ...liverFindings, statistic: 'mean' },
   milkSpots: defineFinding('liver', 'milkSpotBand', (band) => band !== 'none'),
   discoloration: defineFinding('liver', 'discoloration'),
   abscess: defineFinding('liver', 'abscess'),

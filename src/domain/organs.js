@@ -7,6 +7,8 @@ export const HEART_FINDINGS = ['pericarditis', 'myocarditis', 'other'];
 export const HEART_SEVERITIES = [0, 1, 2];
 export const MILK_SPOT_BANDS = ['none', 'low', 'high'];
 export const LIVER_FLAGS = ['discoloration', 'abscess'];
+/** The liver's score is its number of findings. */
+export const LIVER_SCORES = [0, 1, 2, 3];
 
 const lung = {
   fields: ['method', 'lobes', 'pleurisy', 'scar', 'total', 'percentAffected'],

@@ -101,9 +101,13 @@ export function calculatePleurisyIndex(countsByGrade) {
   );
 }
 
-/** Only dorsocaudal pleurisy, grade 2 and above, counts towards the APP index. */
+export function isDorsocaudalPleurisy(grade) {
+  return grade >= 2;
+}
+
+/** Only dorsocaudal pleurisy counts towards the APP index. */
 export function getPleurisyIndexTerm(grade) {
-  return grade >= 2 ? grade : 0;
+  return isDorsocaudalPleurisy(grade) ? grade : 0;
 }
 
 /**
