@@ -51,17 +51,13 @@ function DateChooser({ title, onChange, onClose, ...pickerProps }) {
 }
 
 /** `value` and `maximumDate` are calendar dates (`YYYY-MM-DD`). */
-export function DateField({ label, value, maximumDate, error, onChange, style }) {
+export function DateField({ label, value, maximumDate, onChange, style }) {
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={label} style={style}>
       <Touchable aria-label={`${label}, ${formatDate(value)}`} onPress={() => setIsOpen(true)}>
-        <FieldValue
-          text={formatDate(value)}
-          icon="calendar-blank-outline"
-          isInvalid={Boolean(error)}
-        />
+        <FieldValue text={formatDate(value)} icon="calendar-blank-outline" />
       </Touchable>
       {isOpen && (
         <DateChooser

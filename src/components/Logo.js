@@ -12,8 +12,8 @@ const LOGO_LOBES = {
   accessory: { severity: 0 },
 };
 
-export function Logo({ height, background = 'feature' }) {
-  return <LungDiagram lobes={LOGO_LOBES} height={height} background={background} />;
+export function Logo({ height }) {
+  return <LungDiagram lobes={LOGO_LOBES} height={height} background="feature" />;
 }
 
 /** The logo on a teal disc that fills its parent, as the picture of an empty state. */

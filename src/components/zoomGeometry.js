@@ -1,4 +1,4 @@
-export const MAXIMUM_SCALE = 4;
+const MAXIMUM_SCALE = 4;
 
 /** `x` and `y` are the offset of the content's centre from the centre of the view. */
 export const FITTED_TRANSFORM = { scale: 1, x: 0, y: 0 };

@@ -3,7 +3,7 @@ import { calculateWeightedKappa } from './statistics';
 
 export const CALIBRATION_SCALES = ['lobe', 'pleurisy', 'ileitis', 'milkSpots'];
 
-export const MAXIMUM_QUESTION_COUNT = 20;
+const MAXIMUM_QUESTION_COUNT = 20;
 
 /** The bands of Landis and Koch, with everything up to 0.20 as one. */
 const KAPPA_BANDS = [

@@ -44,7 +44,7 @@ const MILK_SPOT_BINS = [
 
 const createGradeBins = (grades) => grades.map((grade) => [String(grade), grade]);
 
-export const DISTRIBUTIONS = {
+const DISTRIBUTIONS = {
   lungTotal: { ...SOURCES.lungTotal, getBins: (lungMethod) => LUNG_TOTAL_BINS[lungMethod] },
   percentAffected: { ...SOURCES.percentAffected, getBins: () => PERCENT_BINS },
   pleurisyGrade: { ...SOURCES.pleurisyGrade, getBins: () => createGradeBins(PLEURISY_GRADES) },

@@ -131,7 +131,7 @@ export function listMetricIds(organ) {
 }
 
 /** Returns 'proportion' (0 to 1), 'percent' (0 to 100) or 'score'. */
-export function getMetricUnit(metricId, lungMethod) {
+function getMetricUnit(metricId, lungMethod) {
   const { statistic, isPercent, isLungTotal } = METRICS[metricId];
   if (statistic === 'prevalence') {
     return 'proportion';

@@ -6,7 +6,7 @@
 /** The standard normal quantile of a two-sided 95% interval. */
 const Z = 1.959963984540054;
 
-export const SMALL_SAMPLE_LIMIT = 30;
+const SMALL_SAMPLE_LIMIT = 30;
 
 function sumBy(items, getTerm) {
   return items.reduce((sum, item, index) => sum + getTerm(item, index), 0);

@@ -33,9 +33,9 @@ function createValueScale(points, range) {
   return scaleLinear([0, highestValue], range).nice(Y_TICK_COUNT);
 }
 
-function listTimeTicks(timeScale, tickSpacing) {
+function listTimeTicks(timeScale) {
   const [startX, endX] = timeScale.range();
-  const maximumTickCount = Math.max(2, Math.floor((endX - startX) / tickSpacing));
+  const maximumTickCount = Math.max(2, Math.floor((endX - startX) / MINIMUM_TICK_SPACING));
   // d3 takes the count as a hint and can return more, so every nth tick is kept.
   const candidates = timeScale.ticks(maximumTickCount);
   const stride = Math.ceil(candidates.length / maximumTickCount);
@@ -70,13 +70,7 @@ const createBandPath = area(
  * Lays out one or more trend `points`, oldest first, on a true time axis. The band joins each
  * batch's own interval. A dense chart has no band, and its line is the moving median of the batches.
  */
-export function layoutTrendChart({
-  points,
-  width,
-  height,
-  margin = DEFAULT_MARGIN,
-  tickSpacing = MINIMUM_TICK_SPACING,
-}) {
+export function layoutTrendChart({ points, width, height, margin = DEFAULT_MARGIN }) {
   const { top, left } = margin;
   const plot = { top, left, right: width - margin.right, bottom: height - margin.bottom };
   const timeScale = createTimeScale(points, [plot.left + PLOT_INSET, plot.right - PLOT_INSET]);
@@ -96,7 +90,7 @@ export function layoutTrendChart({
     isDense,
     linePath: createLinePath(isDense ? smoothMarkers(markers) : markers),
     bandPath: isDense ? null : createBandPath(markers),
-    xTicks: listTimeTicks(timeScale, tickSpacing),
+    xTicks: listTimeTicks(timeScale),
     yTicks: valueScale.ticks(Y_TICK_COUNT).map((value) => ({ value, y: valueScale(value) })),
   };
 }

@@ -27,7 +27,7 @@ function PhotoCheckbox({ photo, isChecked, disabled, onPress }) {
       style={styles.tile}
     >
       <View style={[styles.frame, isChecked && styles.checkedFrame, disabled && styles.disabled]}>
-        <PhotoImage photo={photo} contentFit="cover" style={styles.image} />
+        <PhotoImage photo={photo} style={styles.image} />
         <View style={styles.checkmark}>
           <Icon
             name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -34,7 +34,7 @@ export const PhotoButton = observer(function PhotoButton() {
   }
   return (
     <ToolButton
-      picture={<PhotoImage photo={photo} contentFit="cover" style={styles.thumbnail} />}
+      picture={<PhotoImage photo={photo} style={styles.thumbnail} />}
       label={t('scoring.photo')}
       aria-label={t('scoring.viewPhoto')}
       onPress={() =>

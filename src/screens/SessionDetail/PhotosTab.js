@@ -26,7 +26,7 @@ function PhotoTile({ photo, isReadOnly }) {
       style={styles.tile}
     >
       <Card isPadded={false}>
-        <PhotoImage photo={photo} contentFit="cover" style={styles.image} />
+        <PhotoImage photo={photo} style={styles.image} />
         <View style={styles.caption}>
           <Text variant="label">{pigName}</Text>
           <Text variant="secondary" color="textSecondary">

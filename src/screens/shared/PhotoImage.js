@@ -47,7 +47,7 @@ function Placeholder({ status }) {
 }
 
 /** A photo in the box that `style` gives it, or the reason why it cannot be shown. */
-export const PhotoImage = observer(function PhotoImage({ photo, style, contentFit = 'cover' }) {
+export const PhotoImage = observer(function PhotoImage({ photo, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, source, reportImageError } = usePhotoFile(photo);
@@ -56,7 +56,7 @@ export const PhotoImage = observer(function PhotoImage({ photo, style, contentFi
       {status === 'ready' ? (
         <PhotoFileImage
           source={source}
-          contentFit={contentFit}
+          contentFit="cover"
           recyclingKey={photo.id}
           accessibilityLabel={t('photos.imageLabel', { organ: t(`domain.organ.${photo.organ}`) })}
           onError={reportImageError}

@@ -6,7 +6,7 @@ const ROLE_BADGES = {
   member: { icon: 'account', tone: 'neutral' },
 };
 
-export function RoleBadge({ farmRole, style }) {
+export function RoleBadge({ farmRole }) {
   const { t } = useTranslation();
-  return <Badge {...ROLE_BADGES[farmRole]} label={t(`farms.role.${farmRole}`)} style={style} />;
+  return <Badge {...ROLE_BADGES[farmRole]} label={t(`farms.role.${farmRole}`)} />;
 }
