@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { cleanEnv, EnvError, makeValidator, str } from 'envalid';
 
-function parseInteger(minimum, maximum) {
+function createIntegerValidator(minimum, maximum) {
   return makeValidator((value) => {
     if (!/^\d+$/.test(value) || Number(value) < minimum || Number(value) > maximum) {
       throw new EnvError(`expected an integer from ${minimum} to ${maximum}, received "${value}"`);
@@ -10,7 +10,7 @@ function parseInteger(minimum, maximum) {
   });
 }
 
-function parseText(pattern, expectation) {
+function createPatternValidator(pattern, expectation) {
   return makeValidator((value) => {
     // The value may hold a password, so the message leaves it out.
     if (!pattern.test(value)) throw new EnvError(`expected ${expectation}`);
@@ -19,18 +19,18 @@ function parseText(pattern, expectation) {
 }
 
 const STORAGE_VARIABLES = {
-  DATABASE_URL: parseText(/^postgres(ql)?:\/\//, 'a postgres:// URL')(),
-  STORAGE_DIRECTORY: parseText(/\S/, 'a directory path')(),
+  DATABASE_URL: createPatternValidator(/^postgres(ql)?:\/\//, 'a postgres:// URL')(),
+  STORAGE_DIRECTORY: createPatternValidator(/\S/, 'a directory path')(),
 };
 
 const SERVER_VARIABLES = {
   ...STORAGE_VARIABLES,
-  SMTP_URL: parseText(/^smtps?:\/\/[^/\s]/, 'an smtp:// or smtps:// URL')(),
-  MAIL_FROM: parseText(/\S@\S/, 'an e-mail address')(),
-  PORT: parseInteger(0, 65535)({ default: 3000 }),
-  TRUST_PROXY: parseInteger(0, 10)({ default: 0 }),
-  RATE_LIMIT_MAX: parseInteger(1, 1e9)({ default: 100 }),
-  DATABASE_POOL_SIZE: parseInteger(1, 1000)({ default: 10 }),
+  SMTP_URL: createPatternValidator(/^smtps?:\/\/[^/\s]/, 'an smtp:// or smtps:// URL')(),
+  MAIL_FROM: createPatternValidator(/\S@\S/, 'an e-mail address')(),
+  PORT: createIntegerValidator(0, 65535)({ default: 3000 }),
+  TRUST_PROXY: createIntegerValidator(0, 10)({ default: 0 }),
+  RATE_LIMIT_MAX: createIntegerValidator(1, 1e9)({ default: 100 }),
+  DATABASE_POOL_SIZE: createIntegerValidator(1, 1000)({ default: 10 }),
   LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
 };
 

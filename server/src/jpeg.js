@@ -8,7 +8,7 @@ function rejectUnreadableImage(cause) {
   throw new ApiError('invalid_photo', { cause });
 }
 
-/** Re-encodes a JPEG upright and without metadata, which may hold the place where it was taken. */
+/** Re-encodes a JPEG upright and without metadata, which may hold GPS coordinates. */
 export async function sanitizeJpeg(content) {
   // Checked first, so that no other image decoder ever sees an upload.
   if (!Buffer.isBuffer(content) || !content.subarray(0, 3).equals(JPEG_SIGNATURE)) {

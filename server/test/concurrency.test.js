@@ -4,11 +4,11 @@ import { deactivateMember } from '../src/repositories/memberRepository.js';
 import { assertError } from './support/apiClient.js';
 import {
   buildFarm,
+  buildPhoto,
   buildPig,
   buildScoredPigs,
   buildSession,
   createJpeg,
-  buildPhoto,
   editRow,
   PASSWORD,
 } from './support/factories.js';
@@ -64,13 +64,15 @@ test('a phone that pulls during concurrent pushes receives every row once', asyn
   const completion = pushes.finally(() => (isPushing = false));
 
   const pulledIds = [];
-  let page = { cursor };
-  for (let isLastPull = false; !isLastPull;) {
-    isLastPull = !isPushing;
-    page = await pullPage(owner, farm, page.cursor);
+  let since = cursor;
+  async function pullNextPage() {
+    const page = await pullPage(owner, farm, since);
     pulledIds.push(...page.tables.PigRecord.map(({ id }) => id));
+    since = page.cursor;
   }
+  while (isPushing) await pullNextPage();
   await completion;
+  await pullNextPage();
   assert.deepEqual(pulledIds.toSorted(), pigs.map(({ id }) => id).toSorted());
 });
 

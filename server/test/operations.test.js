@@ -5,9 +5,9 @@ import { deleteExpiredData } from '../src/services/maintenanceService.js';
 import { assertError } from './support/apiClient.js';
 import { createTestDatabase, runAdminQuery, runMigrations } from './support/database.js';
 import { buildRegistration, createEmail, PASSWORD } from './support/factories.js';
-import { waitUntil } from './support/locks.js';
 import { createFarm, createOwnedFarm, sendInvite } from './support/scenarios.js';
 import { startTestServer } from './support/testServer.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -34,7 +34,7 @@ after(async () => {
   await server.stop();
 });
 
-function connectToBoth(user) {
+function connectToBothProcesses(user) {
   return [eastProcess, westProcess].map(({ url }) => createApiClient(url, user));
 }
 
@@ -53,7 +53,7 @@ async function startBlockedPush() {
 
 test("a session's date and times are the same at UTC+14 and UTC-11", async () => {
   const { owner, farm, cursor } = await createFarmWithPig(server);
-  const [east, west] = connectToBoth(owner);
+  const [east, west] = connectToBothProcesses(owner);
   const { session } = await createSession(east, farm);
   for (const client of [east, west]) {
     assert.deepEqual((await pullTables(client, farm, cursor)).Session, [session]);
@@ -62,7 +62,7 @@ test("a session's date and times are the same at UTC+14 and UTC-11", async () =>
 
 test('concurrent pushes through two processes get distinct versions', async () => {
   const { owner, farm, session } = await createFarmWithPig(server);
-  const clients = connectToBoth(owner);
+  const clients = connectToBothProcesses(owner);
   const responses = await Promise.all(
     Array.from({ length: 16 }, (_, index) =>
       pushRows(clients[index % 2], farm, { PigRecord: [buildPig(session)] }),
@@ -73,20 +73,20 @@ test('concurrent pushes through two processes get distinct versions', async () =
 
 test('a photo uploaded to one process is served by the other', async () => {
   const { owner, farm, pig } = await createFarmWithPig(server);
-  const [east, west] = connectToBoth(owner);
+  const [east, west] = connectToBothProcesses(owner);
   const photo = await createUploadedPhoto(east, farm, pig);
   assert.equal((await west.get(`/photos/${photo.id}`)).status, 200);
 });
 
 test('signing out on one process revokes the token on the other', async () => {
-  const [east, west] = connectToBoth(await server.registerUser());
+  const [east, west] = connectToBothProcesses(await server.registerUser());
   await west.get('/account').expect(200);
   await east.post('/auth/logout').expect(204);
   assertError(await west.get('/account'), 401, 'unauthenticated');
 });
 
 test('the processes share their rate limits', async () => {
-  const [east, west] = connectToBoth();
+  const [east, west] = connectToBothProcesses();
   const credentials = { email: createEmail(), password: 'wrong password' };
   await east.post('/auth/login', credentials).expect(401);
   assertError(await west.post('/auth/login', credentials), 429, 'rate_limited');

@@ -6,7 +6,7 @@ import { normalizeEmail } from '../text.js';
 
 const WINDOW_MS = 15 * 60 * 1000;
 // One network address may serve a whole team; one account or mailbox belongs to one person.
-const ACCOUNTS_PER_ADDRESS = 5;
+const ACCOUNTS_PER_NETWORK_ADDRESS = 5;
 
 function createLimiter({ pool, logger }, counterName, options) {
   return rateLimit({
@@ -27,7 +27,7 @@ function createLimiter({ pool, logger }, counterName, options) {
 }
 
 /** Counts requests per network address. Limiters with the same `action` share their counters. */
-export function limitByAddress(dependencies, action) {
+export function limitByNetworkAddress(dependencies, action) {
   return createLimiter(dependencies, `${action}:address`, {
     limit: dependencies.config.rateLimitMax,
   });
@@ -36,7 +36,7 @@ export function limitByAddress(dependencies, action) {
 /** Counts requests per `email` of the body, from whichever network address they come. */
 export function limitByEmail(dependencies, action) {
   return createLimiter(dependencies, `${action}:email`, {
-    limit: Math.ceil(dependencies.config.rateLimitMax / ACCOUNTS_PER_ADDRESS),
+    limit: Math.ceil(dependencies.config.rateLimitMax / ACCOUNTS_PER_NETWORK_ADDRESS),
     keyGenerator: (request) => normalizeEmail(request.body.email),
   });
 }

@@ -1,6 +1,6 @@
 import { queryColumn, queryRow, queryRows } from '../database.js';
 
-/** Serialises imports until the transaction ends. Readers do not wait. */
+/** Serializes imports until the transaction ends. Readers do not wait. */
 export async function lockCatalogue(client) {
   await client.query('LOCK TABLE reference_images IN EXCLUSIVE MODE');
 }

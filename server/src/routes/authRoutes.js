@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { selectLanguage } from '../mail/messages.js';
-import { limitByAddress, limitByEmail } from '../middleware/rateLimiting.js';
+import { limitByNetworkAddress, limitByEmail } from '../middleware/rateLimiting.js';
 import { registerUser, signIn, signOut } from '../services/authService.js';
 import { confirmPasswordReset, requestPasswordReset } from '../services/passwordService.js';
 
@@ -9,7 +9,7 @@ export function createAuthRouter(dependencies) {
 
   router.post(
     '/auth/register',
-    limitByAddress(dependencies, 'register'),
+    limitByNetworkAddress(dependencies, 'register'),
     async (request, response) => {
       response.status(201).json(await registerUser(dependencies, request.body));
     },
@@ -17,7 +17,7 @@ export function createAuthRouter(dependencies) {
 
   router.post(
     '/auth/login',
-    limitByAddress(dependencies, 'login'),
+    limitByNetworkAddress(dependencies, 'login'),
     limitByEmail(dependencies, 'login'),
     async (request, response) => {
       response.json(await signIn(dependencies, request.body));
@@ -31,7 +31,7 @@ export function createAuthRouter(dependencies) {
 
   router.post(
     '/auth/password-reset',
-    limitByAddress(dependencies, 'reset'),
+    limitByNetworkAddress(dependencies, 'reset'),
     limitByEmail(dependencies, 'reset'),
     async (request, response) => {
       await requestPasswordReset(dependencies, request.body.email, selectLanguage(request));
@@ -41,7 +41,7 @@ export function createAuthRouter(dependencies) {
 
   router.post(
     '/auth/password-reset/confirm',
-    limitByAddress(dependencies, 'resetCode'),
+    limitByNetworkAddress(dependencies, 'resetCode'),
     async (request, response) => {
       response.json(await confirmPasswordReset(dependencies, request.body));
     },

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { selectLanguage } from '../mail/messages.js';
-import { limitByAddress, limitByEmail, limitByUser } from '../middleware/rateLimiting.js';
+import { limitByNetworkAddress, limitByEmail, limitByUser } from '../middleware/rateLimiting.js';
 import {
   acceptInvite,
   createInvite,
@@ -11,7 +11,7 @@ import {
 
 export function createInviteRouter(dependencies) {
   const router = Router();
-  const limitCodeEntry = limitByAddress(dependencies, 'inviteCode');
+  const limitCodeEntry = limitByNetworkAddress(dependencies, 'inviteCode');
 
   router.get('/farms/:farmId/invites', async ({ userId, params }, response) => {
     response.json({ invites: await listInvites(dependencies, userId, params.farmId) });
@@ -19,7 +19,7 @@ export function createInviteRouter(dependencies) {
 
   router.post(
     '/farms/:farmId/invites',
-    limitByAddress(dependencies, 'invite'),
+    limitByNetworkAddress(dependencies, 'invite'),
     limitByUser(dependencies, 'invite'),
     limitByEmail(dependencies, 'invite'),
     async (request, response) => {

@@ -11,14 +11,14 @@ import {
 } from '../repositories/referenceImageRepository.js';
 import { getStorageKey } from './referenceImageService.js';
 
-export const SHIPPED_CATALOGUE = {
+const SHIPPED_CATALOGUE = {
   manifestPath: fileURLToPath(new URL('../../catalogue/manifest.yaml', import.meta.url)),
   imageDirectory: fileURLToPath(new URL('../../catalogue/images', import.meta.url)),
 };
 
 const getRemoteKeys = (images) => images.map((image) => image.remoteKey);
 
-function runWithLock(pool, callback) {
+function runWithCatalogueLock(pool, callback) {
   return runInTransaction(pool, async (client) => {
     await lockCatalogue(client);
     return callback(client);
@@ -38,7 +38,7 @@ async function writeMissingFiles(storage, remoteKeys, contentByKey) {
 
 /** Holds the lock, so that a concurrent import cannot start to use a file that is being removed. */
 function removeUnusedFiles({ pool, storage }, remoteKeys) {
-  return runWithLock(pool, async (client) => {
+  return runWithCatalogueLock(pool, async (client) => {
     const usedKeys = getRemoteKeys(await listImages(client));
     const unusedKeys = remoteKeys.filter((key) => !usedKeys.includes(key));
     await storage.removeFiles(unusedKeys.map(getStorageKey));
@@ -63,7 +63,7 @@ export async function importCatalogue({ pool, storage }, source) {
   const catalogue = await readCatalogue(source);
   const remoteKeys = getRemoteKeys([...(await listImages(pool)), ...catalogue.images]);
   try {
-    return await runWithLock(pool, (client) => applyCatalogue(client, storage, catalogue));
+    return await runWithCatalogueLock(pool, (client) => applyCatalogue(client, storage, catalogue));
   } finally {
     await removeUnusedFiles({ pool, storage }, remoteKeys);
   }
@@ -71,7 +71,7 @@ export async function importCatalogue({ pool, storage }, source) {
 
 /** Gives a new database the shipped catalogue, and restores shipped files that storage has lost. */
 export function prepareCatalogue({ pool, storage }) {
-  return runWithLock(pool, async (client) => {
+  return runWithCatalogueLock(pool, async (client) => {
     if ((await getCatalogueVersion(client)) === 0) {
       await applyCatalogue(client, storage, await readCatalogue(SHIPPED_CATALOGUE));
       return;

@@ -38,9 +38,7 @@ export function validateRows(table, pushedRows, { farmId, serverTime }) {
     if (isPlainObject(row) && cleanTextFields(row)) hasCleanedText = true;
     const code = findRejectionCode(row);
     if (code) rejected.push({ id: typeof id === 'string' ? id : null, code });
-    else if (shouldReplaceRow(table, rowsById.get(row[table.keyField]), row)) {
-      rowsById.set(row[table.keyField], row);
-    }
+    else if (shouldReplaceRow(table, rowsById.get(id), row)) rowsById.set(id, row);
   }
   return { validRows: [...rowsById.values()], rejected, hasCleanedText };
 }

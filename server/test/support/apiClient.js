@@ -10,7 +10,7 @@ function findOperation(method, url) {
   return openApiDocument.paths[template]?.[method];
 }
 
-export function assertMatchesSchema(schemaName, value) {
+function assertMatchesSchema(schemaName, value) {
   const validate = getSchemaValidator(schemaName);
   assert.ok(validate(value), `Invalid ${schemaName}: ${JSON.stringify(validate.errors)}`);
 }
@@ -25,7 +25,10 @@ function assertMatchesContract(method, url, response) {
   if (content.schema) assertMatchesSchema(content.schema.$ref.split('/').at(-1), response.body);
 }
 
-/** Each method returns a supertest request whose response is checked against openapi.yaml. */
+/**
+ * Each method returns a supertest request whose response is checked against openapi.yaml.
+ * The request is sent only when it is awaited or passed to `Promise.resolve`.
+ */
 export function createApiClient(baseUrl, { token, user } = {}) {
   function sendRequest(method, url, body) {
     const request = supertest(baseUrl)[method](url);

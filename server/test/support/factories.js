@@ -76,7 +76,7 @@ export function buildLungScore(pig, overrides) {
   return buildRow({ ...fields, scar: false, total: 7, percentAffected: 12.5 }, overrides);
 }
 
-export function buildIntestineScore(pig, overrides) {
+function buildIntestineScore(pig, overrides) {
   return buildRow({ pigId: pig.id, ileitisGrade: 1, segment: 'ileum' }, overrides);
 }
 

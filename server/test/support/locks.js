@@ -1,15 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { queryRow } from '../../src/database.js';
-
-const TIMEOUT_MS = 30_000;
-
-export async function waitUntil(predicate) {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (!(await predicate())) {
-    if (Date.now() > deadline) throw new Error(`Condition not met within ${TIMEOUT_MS} ms`);
-    await setImmediate();
-  }
-}
+import { waitUntil } from './waitUntil.js';
 
 /** Locks a row in an open transaction, which pauses every request that writes the row. */
 export async function lockRow(pool, sqlName, id) {

@@ -7,7 +7,7 @@ function resolveScript(scriptPath) {
   return fileURLToPath(new URL(`../../${scriptPath}`, import.meta.url));
 }
 
-/** Runs a script of this package to its end. */
+/** Runs a script of this package, and resolves to `{ exitCode, stdout, stderr }`. */
 export function runScript(scriptPath, environment) {
   return new Promise((resolve) => {
     execFile(
