@@ -7,3 +7,13 @@ export function normalizeLine(text) {
 export function normalizeOptionalText(text) {
   return text.trim() || null;
 }
+
+/** Compares two names without regard to letter case or spacing. */
+export function isSameName(firstName, secondName) {
+  return normalizeLine(firstName).toLowerCase() === normalizeLine(secondName).toLowerCase();
+}
+
+/** Returns the `parts` that are not empty, separated by dots. */
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}

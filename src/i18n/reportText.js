@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../domain/text';
 import { getFormatters } from './formatters';
 import { createResultText } from './resultText';
 
@@ -36,7 +37,7 @@ export function createReportText({ t, language }) {
     describeComparison,
     listFacts,
     describeAssessor: ({ name, email }) =>
-      [name && t('report.assessedBy', { name }), email].filter(Boolean).join(' · '),
+      joinDetails([name && t('report.assessedBy', { name }), email]),
     describePhoto: ({ pigNo, organ }) =>
       `${t('domain.pig', { pigNo })} · ${t(`domain.organ.${organ}`)}`,
   };

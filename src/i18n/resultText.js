@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LOBE_CODES } from '../domain/lungMethods';
 import { METRICS } from '../domain/metrics';
-import { isSmallSample } from '../domain/statistics';
+import { isSmallSample, sumCounts } from '../domain/statistics';
+import { joinDetails } from '../domain/text';
 import { useFormatters } from './formatters';
 
 const HIGHEST_PARTIAL_PROPORTION = 0.99;
@@ -88,8 +89,7 @@ export function createResultText(t, formatters) {
     describeResult,
 
     /** Returns "50/120 · 33–51%". */
-    formatDetails: (result) =>
-      [formatCounts(result), formatInterval(result)].filter(Boolean).join(' · '),
+    formatDetails: (result) => joinDetails([formatCounts(result), formatInterval(result)]),
 
     describeMetric: (result) => `${getMetricName(result.metricId)}: ${describeResult(result)}`,
 
@@ -102,7 +102,7 @@ export function createResultText(t, formatters) {
       t(`results.change.${direction}`, { count: pointCount, batchId }),
 
     describeExclusions(exclusions) {
-      const count = exclusions.reduce((sum, exclusion) => sum + exclusion.count, 0);
+      const count = sumCounts(exclusions);
       const reasons = exclusions
         .map((exclusion) => t(`results.exclusion.${exclusion.reason}`, { size: exclusion.count }))
         .join(', ');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../domain/text';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ExplainedChange } from './ExplainedChange';
@@ -17,7 +18,7 @@ import { OrganCharts } from './OrganCharts';
 function describeCoverage(t, { organ, lungMethod, scoredCount, metrics }, pigCount) {
   const assessedCount = metrics[MAIN_FIGURES[organ].prevalenceId].scoredCount;
   const notAssessableCount = scoredCount - assessedCount;
-  return [
+  return joinDetails([
     t('results.summary.scoredOfPigs', { scoredCount, count: pigCount }),
     notAssessableCount > 0 && t('results.summary.notAssessable', { size: notAssessableCount }),
     // A small session has one note above all of its cards.
@@ -25,9 +26,7 @@ function describeCoverage(t, { organ, lungMethod, scoredCount, metrics }, pigCou
       !isSmallSample(pigCount) &&
       t('results.summary.smallSampleNote'),
     lungMethod && t(`domain.lungMethod.${lungMethod}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function OrganCard({ section, pigCount, previousSession }) {

@@ -10,8 +10,3 @@ export function renderHeading(title, note) {
 export function renderNote(note) {
   return note && html`<p class="note">${note}</p>`;
 }
-
-/** Returns the `parts` that are not empty, separated by dots. */
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
-}

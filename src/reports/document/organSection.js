@@ -1,7 +1,8 @@
 import { LUNG_METHODS } from '../../domain/lungMethods';
 import { isSmallSample } from '../../domain/statistics';
+import { joinDetails } from '../../domain/text';
 import { renderDistributionChart, renderTrendChart } from './charts';
-import { joinDetails, renderHeading, renderNote } from './elements';
+import { renderHeading, renderNote } from './elements';
 import { html } from './html';
 import { renderResultsTable } from './resultsTable';
 import { COLUMN_GAP, CONTENT_WIDTH } from './stylesheet';

@@ -1,7 +1,8 @@
 import { getSessionTitle } from '../../domain/sessions';
+import { joinDetails } from '../../domain/text';
 import { createReportText } from '../../i18n/reportText';
 import { renderConclusion } from './conclusion';
-import { joinDetails, renderNote } from './elements';
+import { renderNote } from './elements';
 import { renderHeader } from './header';
 import { html } from './html';
 import { renderKeyFigures } from './keyFigures';

@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../styles';
 
@@ -24,10 +25,10 @@ export function EarlierResults({ results }) {
           <ListRow
             key={completedAt}
             title={formatScaleName(t, settings)}
-            subtitle={[
+            subtitle={joinDetails([
               formatDateTime(completedAt),
               t('calibration.correctCount', { correctCount, questionCount }),
-            ].join(' · ')}
+            ])}
             trailing={
               <Badge label={t('calibration.kappaShort', { kappa: formatNumber(kappa, 2) })} />
             }

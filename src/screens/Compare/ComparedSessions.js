@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 
@@ -12,7 +13,7 @@ export function ComparedSessions({ sessions }) {
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const describeSession = ({ date, context, status }) =>
-    [formatDate(date), t(`domain.context.${context}`), t(`domain.status.${status}`)].join(' · ');
+    joinDetails([formatDate(date), t(`domain.context.${context}`), t(`domain.status.${status}`)]);
   return (
     <>
       <SectionHeading title={t('results.compare.sessions')} />

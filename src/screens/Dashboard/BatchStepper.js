@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 import { createStylesHook, radius, sizes, spacing } from '../../styles';
@@ -37,7 +38,7 @@ export function BatchStepper({ points, index, onSelect }) {
           {title}
         </Text>
         <Text variant="secondary" color="textSecondary" align="center">
-          {facts.join(' · ')}
+          {joinDetails(facts)}
         </Text>
       </Touchable>
       <IconButton

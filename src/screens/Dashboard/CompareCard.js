@@ -13,6 +13,7 @@ import {
   resolveSelection,
   sortByDate,
 } from '../../domain/comparison';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { ComparisonPreview } from './ComparisonPreview';
 
@@ -32,9 +33,7 @@ function SessionChoice({ session, isChecked, conflict, onPress }) {
   return (
     <ChoiceRow
       title={`${session.batchId} · ${formatShortDate(session.date)}`}
-      subtitle={
-        conflict ? t(`results.compare.conflict.${conflict}`) : facts.filter(Boolean).join(' · ')
-      }
+      subtitle={conflict ? t(`results.compare.conflict.${conflict}`) : joinDetails(facts)}
       isChecked={isChecked}
       disabled={conflict !== null}
       onPress={onPress}

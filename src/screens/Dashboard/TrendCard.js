@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { LUNG_METHODS } from '../../domain/lungMethods';
 import { findMetricResult } from '../../domain/sessionSummary';
 import { isSmallSample } from '../../domain/statistics';
+import { joinDetails } from '../../domain/text';
 import { DENSE_POINT_COUNT } from '../../domain/trendGeometry';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
@@ -56,7 +57,7 @@ function PointFigure({ point, isLatest }) {
         <PointChange point={point} />
       </View>
       <Text variant="secondary" color="textSecondary">
-        {[formatDetails(result), note].filter(Boolean).join(' · ')}
+        {joinDetails([formatDetails(result), note])}
       </Text>
     </View>
   );

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { screenContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { getSessionTitle } from '../../domain/sessions';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { createStylesHook, radius, spacing } from '../../styles';
 import { ExportFilters } from './ExportFilters';
@@ -25,7 +26,7 @@ const SessionCheckbox = observer(function SessionCheckbox({ store, session, isLa
   return (
     <ChoiceRow
       title={getSessionTitle(session)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       isChecked={isChecked}
       onPress={() => store.setSelected([session], !isChecked)}
       style={[styles.row, isLast && styles.lastRow]}

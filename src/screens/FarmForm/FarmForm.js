@@ -7,7 +7,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import fieldLimits from '../../domain/fieldLimits.json';
-import { normalizeLine, normalizeOptionalText } from '../../domain/text';
+import { isSameName, normalizeLine, normalizeOptionalText } from '../../domain/text';
 import { ROUTES } from '../../navigation/routes';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -24,9 +24,6 @@ function toFarmFields({ name, location, notes }) {
     notes: normalizeOptionalText(notes),
   };
 }
-
-const isSameName = (firstName, secondName) =>
-  normalizeLine(firstName).toLowerCase() === normalizeLine(secondName).toLowerCase();
 
 /** Creates a farm when `farm` is undefined. */
 export function FarmForm({ farm, otherFarms, header }) {

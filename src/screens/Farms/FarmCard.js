@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 import { createStylesHook, radius, sizes, spacing, useIsTextEnlarged } from '../../styles';
@@ -17,10 +18,10 @@ const NO_BREAK_SPACE = '\u00a0';
 function describeSessions(t, formatShortDate, { sessionCount, lastSessionDate }) {
   if (sessionCount === 0) return t('home.emptyTitle');
   const lastSession = t('farms.list.lastSession', { date: formatShortDate(lastSessionDate) });
-  return [
+  return joinDetails([
     t('domain.sessionCount', { count: sessionCount }),
     lastSession.replaceAll(' ', NO_BREAK_SPACE),
-  ].join(' · ');
+  ]);
 }
 
 function listBadges(t, { memberCount, isSynced }) {

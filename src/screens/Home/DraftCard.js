@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { getSessionTitle } from '../../domain/sessions';
+import { joinDetails } from '../../domain/text';
 import { ROUTES } from '../../navigation/routes';
 import { createStylesHook, radius, spacing, useIsTextEnlarged } from '../../styles';
 
@@ -21,7 +22,7 @@ export function DraftCard({ session, pigNo }) {
     <View style={styles.card}>
       <View style={styles.texts}>
         <Text variant="secondary" color="onFeatureSecondary">
-          {[t('domain.status.draft'), t(`domain.context.${session.context}`)].join(' · ')}
+          {joinDetails([t('domain.status.draft'), t(`domain.context.${session.context}`)])}
         </Text>
         <Text variant="heading" color="onFeature" numberOfLines={3}>
           {getSessionTitle(session)}

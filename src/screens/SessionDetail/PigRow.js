@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { createStylesHook, getSeverityColors, radius, spacing } from '../../styles';
 import { useAsyncAction } from '../hooks/useAsyncAction';
@@ -71,7 +72,7 @@ export function PigRow({ pig, organs, isDuplicate, isFirst, isLast, onOpen, onDe
             )}
             {remarks.length > 0 && (
               <Text variant="secondary" color="textSecondary">
-                {remarks.join(' · ')}
+                {joinDetails(remarks)}
               </Text>
             )}
             {Boolean(notes) && (

@@ -6,6 +6,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getSessionTitle } from '../../domain/sessions';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../styles';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -34,7 +35,7 @@ function DetailHeader({ detail: { session, photos }, tab, onSelectTab, onBack })
     <>
       <AppBar
         title={getSessionTitle(session)}
-        subtitle={facts.join(' · ')}
+        subtitle={joinDetails(facts)}
         onBack={onBack}
         trailing={session.isFarmAccessible && <SessionMenu session={session} />}
       />

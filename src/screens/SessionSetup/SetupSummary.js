@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 
 /** The set-up that "Next batch" carries over. */
@@ -12,7 +13,7 @@ export function SetupSummary({ control, onExpand }) {
   const { formatDate } = useFormatters();
   const values = useWatch({ control });
   const lines = [
-    [formatDate(values.date), t(`domain.context.${values.context}`)].join(' · '),
+    joinDetails([formatDate(values.date), t(`domain.context.${values.context}`)]),
     values.organs.map((organ) => t(`domain.organ.${organ}`)).join(', '),
     values.organs.includes('lung') && t(`domain.lungMethod.${values.lungMethod}`),
   ];

@@ -1,11 +1,11 @@
-import { normalizeLine } from '../../domain/text';
+import { isSameName, normalizeLine } from '../../domain/text';
 import { NEW_FARM } from './loadSetup';
 
 /** A name that matches an existing farm, whatever its letter case, means that farm. */
 async function findOrCreateFarm(farmRepository, farmName) {
   const name = normalizeLine(farmName);
   const farms = await farmRepository.listFarms();
-  const existingFarm = farms.find((farm) => farm.name.toLowerCase() === name.toLowerCase());
+  const existingFarm = farms.find((farm) => isSameName(farm.name, name));
   return existingFarm?.id ?? farmRepository.createFarm({ name, location: null, notes: null });
 }
 
