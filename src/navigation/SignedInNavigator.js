@@ -20,7 +20,7 @@ import { ResetPasswordScreen } from '../screens/ResetPassword/ResetPasswordScree
 import { ScoringScreen } from '../screens/Scoring/ScoringScreen';
 import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
 import { SessionSetupScreen } from '../screens/SessionSetup/SessionSetupScreen';
-import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SignInAgainScreen } from '../screens/SignInAgain/SignInAgainScreen';
 import { SyncStatusScreen } from '../screens/SyncStatus/SyncStatusScreen';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -55,7 +55,7 @@ export function SignedInNavigator() {
       <Stack.Screen name={ROUTES.Scoring} component={ScoringScreen} options={SCORING_OPTIONS} />
       <Stack.Screen name={ROUTES.SessionDetail} component={SessionDetailScreen} />
       <Stack.Screen name={ROUTES.SessionSetup} component={SessionSetupScreen} />
-      <Stack.Screen name={ROUTES.SignInAgain} component={SignInScreen} />
+      <Stack.Screen name={ROUTES.SignInAgain} component={SignInAgainScreen} />
       <Stack.Screen name={ROUTES.SyncStatus} component={SyncStatusScreen} />
     </Stack.Navigator>
   );

@@ -1,5 +1,5 @@
-import { CurrentPasswordField, EmailField } from '../shared/accountFields';
-import { ForgotPasswordButton } from '../shared/ForgotPasswordButton';
+import { CurrentPasswordField, EmailField } from './accountFields';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 export const SIGN_IN_FIELDS_BY_ERROR_CODE = { invalid_credentials: 'password' };
 

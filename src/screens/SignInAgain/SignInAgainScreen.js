@@ -9,10 +9,10 @@ import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ApiFormScreen } from '../shared/ApiFormScreen';
-import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from './SignInFields';
+import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from '../shared/SignInFields';
 
 /** The sign-in form of a user whose token the server has rejected. */
-export const SignInAgain = observer(function SignInAgain() {
+export const SignInAgainScreen = observer(function SignInAgainScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
