@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SCALES } from '../../domain/referenceImages';
 import { getTopic } from '../../domain/referenceTopics';
@@ -24,8 +24,7 @@ export const ScaleSection = observer(function ScaleSection({ scale, method, onOp
     catalogueStore.getThumbnail({ scale, value, method, lobeCode: EXAMPLE_LOBE_CODE }),
   );
   return (
-    <View style={styles.section}>
-      <SectionHeading title={t(`criteria.scale.${scale}`)} />
+    <Section title={t(`criteria.scale.${scale}`)} style={styles.section}>
       <Text variant="bodySmall" color="textSecondary">
         {t(`criteria.introduction.${scale}`)}
       </Text>
@@ -40,7 +39,7 @@ export const ScaleSection = observer(function ScaleSection({ scale, method, onOp
           />
         ))}
       </RowGroup>
-    </View>
+    </Section>
   );
 });
 
@@ -67,13 +66,12 @@ export const NoteSection = observer(function NoteSection({ title, noteIds, onOpe
   }
 
   return (
-    <View style={styles.section}>
-      <SectionHeading title={title} />
+    <Section title={title} style={styles.section}>
       <RowGroup>{noteIds.map(renderNote)}</RowGroup>
-    </View>
+    </Section>
   );
 });
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginBottom: spacing.sm },
+  section: { marginBottom: spacing.sm },
 });

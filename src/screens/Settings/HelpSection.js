@@ -3,7 +3,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
-import { Section } from './Section';
+import { SettingsSection } from './SettingsSection';
 
 // A fragment of the help page, so that the link works with any configured page.
 const CRITERIA_FRAGMENT = '#scoring-criteria';
@@ -13,7 +13,10 @@ export function HelpSection() {
   const { browser, helpUrl } = useRootStore().platform;
   const openUrl = useAsyncAction((url) => browser.openUrl(url));
   return (
-    <Section title={t('settings.help')} errorMessage={openUrl.error && t('settings.browserFailed')}>
+    <SettingsSection
+      title={t('settings.help')}
+      errorMessage={openUrl.error && t('settings.browserFailed')}
+    >
       <ListRow
         icon="help-circle-outline"
         title={t('settings.userGuide')}
@@ -26,6 +29,6 @@ export function HelpSection() {
         trailing={<Icon name="open-in-new" size={20} />}
         onPress={() => openUrl.run(`${helpUrl.split('#')[0]}${CRITERIA_FRAGMENT}`)}
       />
-    </Section>
+    </SettingsSection>
   );
 }

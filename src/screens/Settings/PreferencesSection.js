@@ -8,7 +8,7 @@ import { LANGUAGES } from '../../i18n/languages';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { Section } from './Section';
+import { SettingsSection } from './SettingsSection';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { name }]) => ({
   value,
@@ -42,7 +42,7 @@ export const PreferencesSection = observer(function PreferencesSection() {
   }));
 
   return (
-    <Section
+    <SettingsSection
       title={t('settings.preferences')}
       errorMessage={saveMethod.errorMessage ?? saveLanguage.errorMessage}
     >
@@ -60,6 +60,6 @@ export const PreferencesSection = observer(function PreferencesSection() {
         value={settingsStore.language}
         onChange={saveLanguage.run}
       />
-    </Section>
+    </SettingsSection>
   );
 });

@@ -13,7 +13,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 import { HelpSection } from './HelpSection';
 import { PreferencesSection } from './PreferencesSection';
-import { Section } from './Section';
+import { SettingsSection } from './SettingsSection';
 import { SignOutDialog } from './SignOutDialog';
 import { SyncNowRow } from './SyncNowRow';
 
@@ -38,7 +38,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
         />
       </RowGroup>
       <PreferencesSection />
-      <Section title={t('settings.data')}>
+      <SettingsSection title={t('settings.data')}>
         <SyncNowRow />
         <ListRow
           icon="cloud-outline"
@@ -51,9 +51,9 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
           subtitle={t('settings.exportFormats')}
           onPress={createRouteOpener(ROUTES.Export)}
         />
-      </Section>
+      </SettingsSection>
       {Boolean(platform.helpUrl) && <HelpSection />}
-      <Section title={t('settings.account')}>
+      <SettingsSection title={t('settings.account')}>
         <ListRow
           icon="lock-outline"
           title={t('account.changePassword.title')}
@@ -71,7 +71,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
           title={t('account.delete.title')}
           onPress={createRouteOpener(ROUTES.DeleteAccount)}
         />
-      </Section>
+      </SettingsSection>
       <Text variant="secondary" color="textSecondary" align="center">
         {t('settings.version', { version: platform.deviceInfo.getAppVersion() })}
       </Text>

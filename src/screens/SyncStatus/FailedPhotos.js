@@ -3,10 +3,10 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { getSessionTitle } from '../../domain/sessions';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { Section } from './Section';
 import { TruncatedRows } from './TruncatedRows';
 
 function FailedPhotoRow({ photo, onRetry }) {

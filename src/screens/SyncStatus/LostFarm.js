@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { countPigs } from '../../domain/sessions';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ActionDialog } from '../shared/ActionDialog';
-import { Section } from './Section';
 import { TruncatedRows } from './TruncatedRows';
 
 function DiscardFarmDialog({ farm, onClose }) {

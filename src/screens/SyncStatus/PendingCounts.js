@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
 import { useIsTextEnlarged } from '../../styles';
-import { Section } from './Section';
 
 const ICONS = {
   Farm: 'barn',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { getSessionTitle } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
-import { Section } from './Section';
 import { TruncatedRows } from './TruncatedRows';
 
 function getTitle(t, rejection) {
