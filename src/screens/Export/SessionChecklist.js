@@ -1,20 +1,21 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { EmptyState } from '../../components/EmptyState';
 import { screenContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useCardRowStyle } from '../../components/useCardRowStyle';
 import { getSessionTitle } from '../../domain/sessions';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { ExportFilters } from './ExportFilters';
 import { FormatPicker } from './FormatPicker';
 
 const SessionCheckbox = observer(function SessionCheckbox({ store, session, isLast }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const cardRowStyle = useCardRowStyle({ isLast });
   const { formatDate } = useFormatters();
   const isChecked = store.selectedIds.has(session.id);
   const details = [
@@ -29,14 +30,14 @@ const SessionCheckbox = observer(function SessionCheckbox({ store, session, isLa
       subtitle={joinDetails(details)}
       isChecked={isChecked}
       onPress={() => store.setSelected([session], !isChecked)}
-      style={[styles.row, isLast && styles.lastRow]}
+      style={[cardRowStyle, styles.row]}
     />
   );
 });
 
 export function SessionChecklist({ store, sessions, selectedCount }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const firstRowStyle = useCardRowStyle({ isFirst: true });
   const count = sessions.length;
   const isAllSelected = selectedCount === count;
 
@@ -52,7 +53,7 @@ export function SessionChecklist({ store, sessions, selectedCount }) {
           note={t('export.selectedOfTotal', { selectedCount, totalCount: count })}
           isChecked={isAllSelected}
           onPress={() => store.setSelected(sessions, !isAllSelected)}
-          style={[styles.row, styles.firstRow]}
+          style={[firstRowStyle, styles.row]}
         />
       )}
     </View>
@@ -82,21 +83,8 @@ export function SessionChecklist({ store, sessions, selectedCount }) {
   );
 }
 
-// The rows of the virtualised list are drawn as the parts of one card.
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   sessionsHeading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
-  row: {
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-}));
+  row: { paddingHorizontal: spacing.lg },
+});

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useCardRowStyle } from '../../components/useCardRowStyle';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, getSeverityColors, radius, spacing } from '../../styles';
+import { getSeverityColors, radius, spacing } from '../../styles';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { describePig } from './describePig';
 
 function FindingChip({ label, severity }) {
-  const styles = useStyles();
   const { fill, text } = getSeverityColors(severity);
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
@@ -27,7 +27,6 @@ function FindingChip({ label, severity }) {
 
 function FailedPhotosBanner({ photos }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { syncStore } = useWorkspace();
   const retry = useAsyncAction(() => Promise.all(photos.map(({ id }) => syncStore.retryPhoto(id))));
   return (
@@ -43,7 +42,7 @@ function FailedPhotosBanner({ photos }) {
 export function PigRow({ pig, organs, isDuplicate, isFirst, isLast, onOpen, onDelete }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const styles = useStyles();
+  const cardRowStyle = useCardRowStyle({ isFirst, isLast });
   const { pigNo, notes, photos } = pig;
   const { findings, remarks } = describePig({ t, formatPercent, pig, organs });
   const failedPhotos = photos.filter(({ uploadState }) => uploadState === 'failed');
@@ -51,7 +50,7 @@ export function PigRow({ pig, organs, isDuplicate, isFirst, isLast, onOpen, onDe
   const findingLabels = findings.map(({ label }) => label);
   const texts = [t('domain.pig', { pigNo }), duplicateLabel, ...findingLabels, ...remarks, notes];
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View style={cardRowStyle}>
       <View style={styles.row}>
         <Touchable
           aria-label={texts.filter(Boolean).join(', ')}
@@ -97,15 +96,7 @@ export function PigRow({ pig, organs, isDuplicate, isFirst, isLast, onOpen, onDe
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  item: {
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   pig: {
     flex: 1,
@@ -127,4 +118,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.badge,
   },
   banner: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
-}));
+});
