@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { OrganCard } from '../../components/results/OrganCard';
+import { OrganCards } from '../../components/results/OrganCards';
 import { Text } from '../../components/Text';
-import { isSmallSample } from '../../domain/statistics';
 import { ConclusionCard } from '../shared/ConclusionCard';
 import { tabStyles } from './tabStyles';
 
@@ -26,15 +25,7 @@ export function SummaryTab({ session, results, status, onSelectTab }) {
           message={t('results.summary.twoMethodsMessage')}
         />
       )}
-      {isSmallSample(session.pigCount) && <Banner message={t('results.smallSample')} />}
-      {results.sections.map((section) => (
-        <OrganCard
-          key={section.key}
-          section={section}
-          pigCount={session.pigCount}
-          previousSession={results.previousSession}
-        />
-      ))}
+      <OrganCards results={results} pigCount={session.pigCount} />
       <ConclusionCard session={session} />
       {Boolean(session.authorName) && (
         <Text variant="secondary" color="textSecondary" align="center">
