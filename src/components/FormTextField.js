@@ -33,3 +33,12 @@ export function FormTextField({ control, name, limits = {}, validate, ...textFie
     />
   );
 }
+
+/** Returns the props of a field whose return key moves the focus to the field `nextName`. */
+export function getNextKeyProps(setFocus, nextName) {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextName),
+  };
+}

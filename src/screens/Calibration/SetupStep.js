@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text';
 import { CALIBRATION_SCALES } from '../../domain/calibration';
-import { LUNG_METHOD_CODES } from '../../domain/lungMethods';
+import { listLungMethodOptions } from '../../i18n/domainOptions';
 import { spacing } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { EarlierResults } from './EarlierResults';
@@ -60,10 +60,7 @@ export const SetupStep = observer(function SetupStep({
       {settings.scale === 'lobe' && (
         <SelectField
           label={t('domain.lungMethodLabel')}
-          options={LUNG_METHOD_CODES.map((value) => ({
-            value,
-            label: t(`domain.lungMethod.${value}`),
-          }))}
+          options={listLungMethodOptions(t)}
           value={settings.method}
           onChange={(method) => onChange({ method })}
         />

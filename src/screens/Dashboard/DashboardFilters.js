@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
 import { CustomPeriodFields, PeriodChip } from '../../components/PeriodFilter';
 import { METRICS } from '../../domain/metrics';
+import { listContextOptions, listLungMethodOptions } from '../../i18n/domainOptions';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
-
-const createOptions = (values, getLabel) =>
-  values.map((value) => ({ value, label: getLabel(value) }));
 
 /** The context and lung method are offered only where the period has more than one. */
 export function DashboardFilters({
@@ -35,7 +33,7 @@ export function DashboardFilters({
         />
         <FilterChip
           label={t('results.dashboard.metric')}
-          options={createOptions(Object.keys(METRICS), getMetricName)}
+          options={Object.keys(METRICS).map((value) => ({ value, label: getMetricName(value) }))}
           value={metricId}
           onChange={(value) => onChange({ metricId: value })}
         />
@@ -43,7 +41,7 @@ export function DashboardFilters({
         {contexts.length > 1 && (
           <FilterChip
             label={t('domain.contextLabel')}
-            options={createOptions(contexts, (code) => t(`domain.context.${code}`))}
+            options={listContextOptions(t, contexts)}
             value={context}
             onChange={(value) => onChange({ context: value })}
           />
@@ -51,7 +49,7 @@ export function DashboardFilters({
         {lungMethods.length > 1 && (
           <FilterChip
             label={t('domain.lungMethodLabel')}
-            options={createOptions(lungMethods, (code) => t(`domain.lungMethod.${code}`))}
+            options={listLungMethodOptions(t, lungMethods)}
             value={lungMethod}
             onChange={(value) => onChange({ lungMethod: value })}
           />

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormTextField } from '../../components/FormTextField';
+import { FormTextField, getNextKeyProps } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import fieldLimits from '../../domain/fieldLimits.json';
 import { isSameName, normalizeLine, normalizeOptionalText } from '../../domain/text';
@@ -57,11 +57,7 @@ export function FarmForm({ farm, otherFarms, header }) {
   }
 
   const save = useAsyncAction(farm ? updateFarm : createFarm);
-  const getNextFieldProps = (nextName) => ({
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => setFocus(nextName),
-  });
+
   const footer = (
     <>
       <ErrorBanner message={save.errorMessage} />
@@ -81,7 +77,7 @@ export function FarmForm({ farm, otherFarms, header }) {
         limits={fieldLimits.FarmName}
         validate={validateName}
         autoCapitalize="words"
-        {...getNextFieldProps('location')}
+        {...getNextKeyProps(setFocus, 'location')}
       />
       <FormTextField
         control={control}
@@ -90,7 +86,7 @@ export function FarmForm({ farm, otherFarms, header }) {
         hint={t('farms.form.locationHint')}
         limits={fieldLimits.FarmLocation}
         autoCapitalize="words"
-        {...getNextFieldProps('notes')}
+        {...getNextKeyProps(setFocus, 'notes')}
       />
       <FormTextField
         multiline

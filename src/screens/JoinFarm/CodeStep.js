@@ -2,12 +2,11 @@ import { observer } from 'mobx-react-lite';
 import queryString from 'query-string';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/FormTextField';
-import fieldLimits from '../../domain/fieldLimits.json';
 import { useApiForm } from '../hooks/useApiForm';
 import { useFarmStore } from '../hooks/useFarmStore';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ApiFormScreen } from '../shared/ApiFormScreen';
+import { CodeField } from '../shared/CodeField';
 import { SignInAgainBanner } from '../shared/SignInAgainBanner';
 
 /** Some mail apps do not open the link, so people paste the whole of it. */
@@ -49,15 +48,11 @@ export const CodeStep = observer(function CodeStep({ linkCode, onPreviewed }) {
       submitButton={{ label: t('farms.join.continue') }}
     >
       <SignInAgainBanner />
-      <FormTextField
+      <CodeField
         {...form.getFieldProps('code')}
         label={t('farms.join.code')}
-        placeholder={t('account.reset.codePlaceholder')}
+
         hint={t('farms.join.codeHint')}
-        limits={fieldLimits.Code}
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
     </ApiFormScreen>
   );

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { useToast } from '../../components/Toast';
-import fieldLimits from '../../domain/fieldLimits.json';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { NewPasswordField } from '../shared/accountFields';
 import { ApiFormScreen } from '../shared/ApiFormScreen';
+import { CodeField } from '../shared/CodeField';
 
 export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
   const { t } = useTranslation();
@@ -51,15 +50,7 @@ export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
           message={t('account.reset.sentMessage', { email: recipient })}
         />
       )}
-      <FormTextField
-        {...form.getFieldProps('code', 'password')}
-        label={t('account.reset.code')}
-        placeholder={t('account.reset.codePlaceholder')}
-        limits={fieldLimits.Code}
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CodeField {...form.getFieldProps('code', 'password')} label={t('account.reset.code')} />
       <NewPasswordField {...form.getFieldProps('password')} />
       <Button variant="text" label={t('account.reset.sendNewCode')} onPress={onRequestNewCode} />
     </ApiFormScreen>

@@ -2,8 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
 import { SelectField } from '../../components/SelectField';
-import { LUNG_METHOD_CODES } from '../../domain/lungMethods';
-import { CONTEXTS } from '../../domain/sessions';
+import { listContextOptions, listLungMethodOptions } from '../../i18n/domainOptions';
 import { LungMethodSummary } from './LungMethodAdvice';
 import { OrganSelector } from './OrganSelector';
 
@@ -23,7 +22,7 @@ export function ScoringFields({ control, lastSession, scoredOrgans }) {
     <>
       <SelectField
         label={t('domain.contextLabel')}
-        options={CONTEXTS.map((value) => ({ value, label: t(`domain.context.${value}`) }))}
+        options={listContextOptions(t)}
         value={context.value}
         onChange={context.onChange}
       />
@@ -41,10 +40,7 @@ export function ScoringFields({ control, lastSession, scoredOrgans }) {
       {hasLungs && (
         <SelectField
           label={t('domain.lungMethodLabel')}
-          options={LUNG_METHOD_CODES.map((value) => ({
-            value,
-            label: t(`domain.lungMethod.${value}`),
-          }))}
+          options={listLungMethodOptions(t)}
           value={lungMethod.value}
           hint={isMethodLocked ? t('sessionSetup.methodLocked') : undefined}
           disabled={isMethodLocked}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OptionPicker } from '../../components/OptionPicker';
-import { LUNG_METHOD_CODES } from '../../domain/lungMethods';
+import { listLungMethodOptions } from '../../i18n/domainOptions';
 import { LANGUAGES } from '../../i18n/languages';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRootStore } from '../hooks/useRootStore';
@@ -36,10 +36,6 @@ export const PreferencesSection = observer(function PreferencesSection() {
     authStore.accountStore.setDefaultLungMethod(method),
   );
   const saveLanguage = useAsyncAction(settingsStore.setLanguage);
-  const methodOptions = LUNG_METHOD_CODES.map((value) => ({
-    value,
-    label: t(`domain.lungMethod.${value}`),
-  }));
 
   return (
     <SettingsSection
@@ -49,7 +45,7 @@ export const PreferencesSection = observer(function PreferencesSection() {
       <PickerRow
         icon="lungs"
         label={t('settings.defaultLungMethod')}
-        options={methodOptions}
+        options={listLungMethodOptions(t)}
         value={defaultLungMethod}
         onChange={saveMethod.run}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getNextKeyProps } from '../../components/FormTextField';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useAsyncAction } from './useAsyncAction';
 
@@ -33,11 +34,7 @@ export function useApiForm({ defaultValues, onSubmit, onSuccess, fieldsByErrorCo
   /** Returns props for the field `name`, whose return key moves to `nextName` or else submits. */
   function getFieldProps(name, nextName) {
     const returnKeyProps = nextName
-      ? {
-          returnKeyType: 'next',
-          submitBehavior: 'submit',
-          onSubmitEditing: () => form.setFocus(nextName),
-        }
+      ? getNextKeyProps(form.setFocus, nextName)
       : { returnKeyType: 'go', onSubmitEditing: submit };
     return { control: form.control, name, ...returnKeyProps };
   }

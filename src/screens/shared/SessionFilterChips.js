@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
-import { CONTEXTS, STATUSES } from '../../domain/sessions';
+import { STATUSES } from '../../domain/sessions';
+import { listContextOptions } from '../../i18n/domainOptions';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 
@@ -21,7 +22,7 @@ export function SessionFilterChips({ filters, onChange, children }) {
     context: {
       label: t('domain.contextLabel'),
       allLabel: t('home.filter.allContexts'),
-      options: CONTEXTS.map((value) => ({ value, label: t(`domain.context.${value}`) })),
+      options: listContextOptions(t),
     },
     status: {
       label: t('domain.statusLabel'),
