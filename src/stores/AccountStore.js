@@ -1,8 +1,11 @@
+import { createSerialQueue } from './createSerialQueue';
+
 /** Changes the signed-in user's account on the server, and keeps the cached profile current. */
 export class AccountStore {
   #api;
   #credentials;
-  #lastRequest = Promise.resolve();
+  /** One request at a time, so that a slow response cannot overwrite a newer profile. */
+  #enqueueRequest = createSerialQueue();
 
   constructor({ api, credentials }) {
     this.#api = api;
@@ -11,7 +14,7 @@ export class AccountStore {
 
   /** Needs a connection. `password` is required when `email` changes. */
   updateProfile({ name, organisation, email, password }) {
-    return this.#runInOrder(async () => {
+    return this.#enqueueRequest(async () => {
       const user = await this.#api.updateAccount({ name, organisation, email, password });
       await this.#credentials.update({ user });
     });
@@ -33,7 +36,7 @@ export class AccountStore {
 
   /** Never rejects: the cached profile stays valid, and the next connection tries again. */
   syncInBackground() {
-    return this.#runInOrder(() => this.#syncProfile()).catch(() => {});
+    return this.#enqueueRequest(() => this.#syncProfile()).catch(() => {});
   }
 
   async #syncProfile() {
@@ -43,12 +46,5 @@ export class AccountStore {
       : this.#api.getAccount());
     const isSent = this.#credentials.unsentLungMethod === defaultLungMethod;
     await this.#credentials.update({ user, ...(isSent && { unsentLungMethod: null }) });
-  }
-
-  /** One request at a time, so that a slow response cannot overwrite a newer profile. */
-  #runInOrder(sendRequest) {
-    const result = this.#lastRequest.then(sendRequest);
-    this.#lastRequest = Promise.allSettled([result]);
-    return result;
   }
 }

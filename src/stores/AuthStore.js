@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, reaction } from 'mobx';
 
 import { createApiClient } from '../api/createApiClient';
+import { createSerialQueue } from './createSerialQueue';
 import { Credentials } from './Credentials';
 import { AccountStore } from './AccountStore';
 
@@ -42,7 +43,8 @@ export class AuthStore {
   #openWorkspace;
   #anonymousApi;
   #stopProfileSync;
-  #lastTransition = Promise.resolve();
+  /** Transitions run in order, so that a workspace never opens while its files are being erased. */
+  #enqueueTransition = createSerialQueue();
 
   constructor({ platform, i18n, connectivityStore, openWorkspace }) {
     this.#platform = platform;
@@ -81,7 +83,7 @@ export class AuthStore {
 
   /** Opens the cached sign-in without the network. A failure sets the status to 'failed'. */
   restore() {
-    return this.#runTransition(async () => {
+    return this.#enqueueTransition(async () => {
       if (this.workspace) return;
       try {
         const credentials = await Credentials.load(this.#platform.keyValueStorage);
@@ -113,13 +115,13 @@ export class AuthStore {
 
   /** Erases the user's data from the phone only if all of it is known to be on the server. */
   signOut() {
-    return this.#runTransition(() => this.#signOutAndClose('signedOut'));
+    return this.#enqueueTransition(() => this.#signOutAndClose('signedOut'));
   }
 
   /** Deletes the account on the server, then erases the phone's copy, pending work included. */
   async deleteAccount({ password, anonymizeSharedSessions }) {
     await requestAccountDeletion(this.workspace.api, { password, anonymizeSharedSessions });
-    await this.#runTransition(() =>
+    await this.#enqueueTransition(() =>
       this.#closeAccount({
         status: 'signedOut',
         keepsData: false,
@@ -130,7 +132,7 @@ export class AuthStore {
 
   dispose() {
     this.#stopProfileSync();
-    return this.#runTransition(() => this.workspace?.close());
+    return this.#enqueueTransition(() => this.workspace?.close());
   }
 
   #setState = action((state) => Object.assign(this, state));
@@ -138,13 +140,6 @@ export class AuthStore {
   #reportOpenFailure(error) {
     console.error('Opening the cached sign-in or its workspace failed', error);
     this.#setState({ status: 'failed' });
-  }
-
-  /** Transitions run in order, so that a workspace never opens while its files are being erased. */
-  #runTransition(transition) {
-    const result = this.#lastTransition.then(transition);
-    this.#lastTransition = Promise.allSettled([result]);
-    return result;
   }
 
   #createApi(credentials) {
@@ -157,7 +152,7 @@ export class AuthStore {
   }
 
   #applyAuthentication({ token, user }) {
-    return this.#runTransition(async () => {
+    return this.#enqueueTransition(async () => {
       if (user.id === this.user?.id) return this.credentials.update({ token, user });
       if (this.workspace) await this.#signOutAndClose('restoring');
       try {
