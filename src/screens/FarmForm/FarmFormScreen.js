@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { QueryStateScreen } from '../../components/QueryStateScreen';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { FarmForm } from './FarmForm';
@@ -25,9 +24,5 @@ export function FarmFormScreen({ navigation, route }) {
   const header = <AppBar title={title} onBack={navigation.goBack} />;
 
   if (query.data) return <FarmForm {...query.data} header={header} />;
-  return (
-    <Screen header={header}>
-      <QueryContent query={query} />
-    </Screen>
-  );
+  return <QueryStateScreen header={header} query={query} />;
 }

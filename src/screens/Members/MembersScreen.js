@@ -1,8 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { QueryStateScreen } from '../../components/QueryStateScreen';
 import { useFarmStore } from '../hooks/useFarmStore';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -40,9 +39,5 @@ export function MembersScreen({ navigation, route }) {
     />
   );
   if (query.data) return <Team {...query.data} header={header} />;
-  return (
-    <Screen header={header}>
-      <QueryContent query={query} />
-    </Screen>
-  );
+  return <QueryStateScreen header={header} query={query} />;
 }

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { QueryStateScreen } from '../../components/QueryStateScreen';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { loadSetup } from './loadSetup';
@@ -30,11 +29,7 @@ export function SessionSetupScreen({ navigation, route }) {
   );
 
   if (!query.data) {
-    return (
-      <Screen header={header}>
-        <QueryContent query={query} />
-      </Screen>
-    );
+    return <QueryStateScreen header={header} query={query} />;
   }
   return (
     <SetupForm
