@@ -7,11 +7,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../styles';
-
-export function formatScaleName(t, { scale, method }) {
-  const name = t(`calibration.scale.${scale}`);
-  return method ? `${name} · ${t(`catalogue.methodShort.${method}`)}` : name;
-}
+import { formatScaleName } from './formatScaleName';
 
 export function EarlierResults({ results }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { useReferenceText } from '../../i18n/referenceText';
 import { radius, spacing } from '../../styles';
 import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
 import { AnswerButtons } from './AnswerButtons';
-import { formatScaleName } from './EarlierResults';
+import { formatScaleName } from './formatScaleName';
 
 const MINIMUM_IMAGE_SIZE = 160;
 

@@ -12,7 +12,8 @@ import { getBias } from '../../domain/calibration';
 import { useReferenceText } from '../../i18n/referenceText';
 import { ROUTES } from '../../navigation/routes';
 import { ReferenceImageRow } from '../shared/ReferenceImageRow';
-import { EarlierResults, formatScaleName } from './EarlierResults';
+import { EarlierResults } from './EarlierResults';
+import { formatScaleName } from './formatScaleName';
 import { ResultCard } from './ResultCard';
 
 const BIAS_ICONS = { none: 'scale-balance', high: 'trending-up', low: 'trending-down' };

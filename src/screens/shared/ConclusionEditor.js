@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { useConclusionDraft } from './useConclusionDraft';
+import { useConclusionDraft } from '../hooks/useConclusionDraft';
 
 /** Closes only when the text is stored, or when the user has agreed to lose what is not. */
 export function ConclusionEditor({ session, onClose }) {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { contentColumn, sizes, spacing } from '../../../styles';
 import { useScoring } from '../ScoringContext';
-import { LINE_TOTAL_HEIGHT, LinePageTabs, LineTotal } from './LineHeader';
+import { LinePageTabs } from './LinePageTabs';
 import { LineRow } from './LineRow';
 import { createLineRows } from './lineRows';
+import { LINE_TOTAL_HEIGHT, LineTotal } from './LineTotal';
 
 const GROUP_DIVIDERS_HEIGHT = 10;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import fieldLimits from '../../domain/fieldLimits.json';
 import { normalizeOptionalText } from '../../domain/text';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { useWorkspace } from '../hooks/useWorkspace';
+import { useWorkspace } from './useWorkspace';
 
 const SAVE_DELAY_MS = 400;
 const { maxLength } = fieldLimits.Notes;

@@ -1,10 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../styles';
-import { useScoring } from '../ScoringContext';
 import { useLungTotalText } from '../useLungTotalText';
 
 export const LINE_TOTAL_HEIGHT = 28;
@@ -28,25 +26,6 @@ export const LineTotal = observer(function LineTotal() {
         </Text>
       </View>
     </View>
-  );
-});
-
-/** The lung page's tab carries the running total, for which a short screen has no other room. */
-export const LinePageTabs = observer(function LinePageTabs() {
-  const { t } = useTranslation();
-  const { editor } = useScoring();
-  const { value, maximum = '' } = useLungTotalText();
-  const otherOrgan = editor.session.organs.find((organ) => organ !== 'lung');
-  return (
-    <SegmentedControl
-      isEvenlyDivided
-      options={[
-        { value: 'lung', label: `${t('domain.organ.lung')} · ${value} ${maximum}`.trim() },
-        { value: otherOrgan, label: t('scoring.otherOrgans') },
-      ]}
-      value={editor.activeOrgan === 'lung' ? 'lung' : otherOrgan}
-      onChange={editor.selectOrgan}
-    />
   );
 });
 
