@@ -15,6 +15,7 @@ import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { AboutPicturesRow } from '../shared/AboutPicturesRow';
 import { CalibrationCard } from './CalibrationCard';
 import { CatalogueEmptyState } from './CatalogueEmptyState';
 import { CatalogueFilters } from './CatalogueFilters';
@@ -80,12 +81,7 @@ export const CatalogueScreen = observer(function CatalogueScreen({ navigation })
   const listFooter = (
     <RowGroup style={styles.links}>
       <ListRow icon="book-open-outline" title={t('criteria.title')} onPress={openCriteria} />
-      <ListRow
-        icon="information-outline"
-        title={t('catalogue.about.title')}
-        subtitle={t('catalogue.about.summary')}
-        onPress={() => navigation.navigate(ROUTES.AboutPictures)}
-      />
+      <AboutPicturesRow />
     </RowGroup>
   );
 

@@ -12,6 +12,7 @@ import { ROUTES } from '../../navigation/routes';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { AboutPicturesRow } from '../shared/AboutPicturesRow';
 import { NoteSection, ScaleSection } from './CriteriaSections';
 
 const LOOK_ALIKES = {
@@ -65,12 +66,7 @@ export const ReferenceScreen = observer(function ReferenceScreen({ navigation, r
         onOpenImage={openImage}
       />
       <RowGroup>
-        <ListRow
-          icon="information-outline"
-          title={t('catalogue.about.title')}
-          subtitle={t('catalogue.about.summary')}
-          onPress={() => navigation.navigate(ROUTES.AboutPictures)}
-        />
+        <AboutPicturesRow />
         {platform.helpUrl ? (
           <ListRow icon="open-in-new" title={t('criteria.help')} onPress={() => openHelp.run()} />
         ) : null}
