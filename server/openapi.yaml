@@ -849,6 +849,11 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         sessionId: { $ref: '#/components/schemas/Id' }
+        mergedIntoId:
+          description: |
+            The pig that receives this pig's scores, photos and notes, including those that arrive later.
+            Of two scores of one organ the later wins, but a score cleared before the merge never does.
+          anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }]
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
         deleted: { type: boolean, const: true }
     LobeValue: { type: integer, minimum: 0, maximum: 100 }

@@ -109,6 +109,7 @@ CREATE TABLE pig_records (
   session_id uuid NOT NULL,
   pig_no smallint,
   notes text,
+  merged_into_id uuid,
   updated_at timestamptz NOT NULL,
   deleted boolean NOT NULL,
   sync_version bigint NOT NULL,

@@ -63,7 +63,8 @@ const INITIAL_SCHEMA = [
     `id TEXT PRIMARY KEY,
      sessionId TEXT NOT NULL,
      pigNo INTEGER NOT NULL,
-     notes TEXT`,
+     notes TEXT,
+     mergedIntoId TEXT`,
   ),
   'CREATE INDEX PigRecord_session ON PigRecord (sessionId, deleted, pigNo)',
 

@@ -1,30 +1,10 @@
 import { mergePigs } from '../domain/mergePigs';
-import { createDeleteStatement, MARK_EDITED } from './editStatements';
+import { createDeleteStatement } from './editStatements';
+import { createMergeStatements } from './mergeStatements';
 import { queryPigs } from './pigQueries';
 import { createPigStatements } from './pigStatements';
 import { createPositionStatement, toPosition } from './scoringPositions';
 import { TABLES } from './syncedTables';
-
-// The pig with the lowest id survives, so two phones that merge the same pair agree.
-function createMergeStatements(pigs, time) {
-  const [survivor, ...others] = pigs;
-  const merged = mergePigs(pigs);
-  if (!merged) return [];
-  return [
-    ...createPigStatements({ before: survivor, after: merged }, time),
-    ...others.flatMap(({ id, sessionId }) => [
-      [
-        `UPDATE Photo SET pigId = ?, ${MARK_EDITED} WHERE pigId = ? AND deleted = 0`,
-        [survivor.id, time, id],
-      ],
-      [
-        'UPDATE ScoringPosition SET pigId = ? WHERE sessionId = ? AND pigId = ?',
-        [survivor.id, sessionId, id],
-      ],
-      createDeleteStatement(TABLES.PigRecord, id, time),
-    ]),
-  ];
-}
 
 export function createPigRepository({ database, getTime = Date.now }) {
   const listPigs = (sessionId) => queryPigs(database, 'PigRecord.sessionId = ?', sessionId);

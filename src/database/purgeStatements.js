@@ -54,13 +54,19 @@ export function createTombstonePurgeStatements() {
   const sessionIds = `SELECT id FROM Session WHERE ${isAcceptedTombstone}
     AND NOT EXISTS (SELECT 1 FROM PigRecord WHERE sessionId = Session.id)
     AND NOT EXISTS (SELECT 1 FROM SessionConclusion WHERE sessionId = Session.id AND +isPending = 1)`;
+  // A merged pig waits until the server has moved or deleted its rows.
+  const hasNoChildren = PIG_CHILD_TABLES.map(
+    ({ name }) => `NOT EXISTS (SELECT 1 FROM ${name} WHERE pigId = PigRecord.id)`,
+  ).join(' AND ');
+  const pigIds = `SELECT id FROM PigRecord WHERE ${isAcceptedTombstone}
+    AND (mergedIntoId IS NULL OR (${hasNoChildren}))`;
   return [
     ...[...Object.values(SCORE_TABLES), TABLES.SessionConclusion].map(({ name }) => [
       `DELETE FROM ${name} WHERE ${isAcceptedTombstone}`,
       [],
     ]),
     ...createPhotoPurgeStatements(`SELECT id FROM Photo WHERE ${isAcceptedTombstone}`),
-    ...createPigPurgeStatements(`SELECT id FROM PigRecord WHERE ${isAcceptedTombstone}`),
+    ...createPigPurgeStatements(pigIds),
     [`DELETE FROM ScoringPosition WHERE sessionId IN (${sessionIds})`, []],
     [`DELETE FROM Session WHERE id IN (${sessionIds})`, []],
   ];

@@ -3,7 +3,7 @@ import { createPlaceholders } from './sql';
 import { PIG_CHILD_TABLES, TABLES, toWireRow } from './syncedTables';
 
 // A unit is a row with the children that must travel in the same push. The types are in push
-// order: parents before children, and a merged pig's moved photos before its tombstone.
+// order: parents before children, and a survivor before the pigs that were merged into it.
 const UNIT_TYPES = {
   farm: { table: TABLES.Farm, deleted: 0, childTables: [] },
   session: {
@@ -15,6 +15,12 @@ const UNIT_TYPES = {
   pig: {
     table: TABLES.PigRecord,
     deleted: 0,
+    childTables: PIG_CHILD_TABLES,
+    parentColumn: 'pigId',
+  },
+  mergedPig: {
+    table: TABLES.PigRecord,
+    deleted: 1,
     childTables: PIG_CHILD_TABLES,
     parentColumn: 'pigId',
   },
@@ -33,8 +39,8 @@ const SELECT_UNITS = `
   UNION ALL
   SELECT farmId, COALESCE(pigId, Session.id),
     CASE WHEN pigId IS NULL THEN CASE Session.deleted WHEN 0 THEN 'session' ELSE 'deletedSession' END
-      WHEN (SELECT deleted FROM PigRecord WHERE id = pigId) = 0 THEN 'pig'
-      ELSE 'deletedPig' END,
+      ELSE (SELECT CASE WHEN deleted = 0 THEN 'pig' WHEN mergedIntoId IS NULL THEN 'deletedPig'
+        ELSE 'mergedPig' END FROM PigRecord WHERE id = pigId) END,
     COUNT(*)
   FROM (${PENDING_ROWS}) AS pending CROSS JOIN Session ON Session.id = sessionId
   GROUP BY COALESCE(pigId, Session.id)`;

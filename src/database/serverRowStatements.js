@@ -14,8 +14,11 @@ const MARK_SYNCED = 'isPending = 0, rejectionCode = NULL';
 const hasFields = (table, row) => !row.deleted || table === TABLES.Session;
 
 function createOverwriteStatement(table, row, condition, conditionValues = []) {
-  const contentColumns = hasFields(table, row) ? table.columns : [];
-  const contentValues = hasFields(table, row) ? encodeFields(table, row) : [];
+  const fields = table.fields.filter(
+    ({ name }) => hasFields(table, row) || name === 'mergedIntoId',
+  );
+  const contentColumns = fields.flatMap((field) => field.columns);
+  const contentValues = encodeFields({ fields }, row);
   return [
     `UPDATE ${table.name}
      SET ${createAssignments([...contentColumns, 'updatedAt', 'deleted'])}, ${MARK_SYNCED}

@@ -55,7 +55,12 @@ export const TABLES = {
     status: scalar,
   }),
   SessionConclusion: defineTable('SessionConclusion', 'sessionId', { text: scalar }),
-  PigRecord: defineTable('PigRecord', 'id', { sessionId: scalar, pigNo: scalar, notes: scalar }),
+  PigRecord: defineTable('PigRecord', 'id', {
+    sessionId: scalar,
+    pigNo: scalar,
+    notes: scalar,
+    mergedIntoId: scalar,
+  }),
   LungScore: defineTable('LungScore', 'pigId', {
     method: scalar,
     lobes,

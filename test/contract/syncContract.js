@@ -123,6 +123,77 @@ export function defineSyncTests({ registerUser }) {
     expect(results.PigRecord.superseded).toMatchObject([{ id: pig.id, deleted: true }]);
   });
 
+  describe('a merged pig', () => {
+    async function setUpMerge() {
+      const farm = await pushFarm(owner);
+      const survivor = { ...farm.pig, id: randomUUID(), notes: 'Torn' };
+      await farm.push({ PigRecord: [survivor] });
+      const merge = (pig = farm.pig, mergedIntoId = survivor.id) =>
+        farm.push({ PigRecord: [{ ...toTombstone(pig), mergedIntoId }] });
+      const pullLiveRows = async (table) =>
+        (await farm.pull()).tables[table].filter((row) => !row.deleted);
+      return { ...farm, survivor, merge, pullLiveRows };
+    }
+
+    test('has a tombstone that names its survivor', async () => {
+      const { pig, survivor, merge, pull } = await setUpMerge();
+
+      await merge();
+
+      expect((await pull()).tables.PigRecord).toContainEqual(
+        toTombstone({ id: pig.id, sessionId: pig.sessionId, mergedIntoId: survivor.id }),
+      );
+    });
+
+    test.each(['LiverScore', 'Photo'])('gives its %s to the survivor', async (table) => {
+      const { survivor, merge, pullLiveRows } = await setUpMerge();
+
+      await merge();
+
+      expect(await pullLiveRows(table)).toMatchObject([{ pigId: survivor.id }]);
+    });
+
+    test('gives a late note to the survivor', async () => {
+      const { pig, push, merge, pullLiveRows } = await setUpMerge();
+      await merge();
+
+      await push({ PigRecord: [{ ...pig, notes: 'Pale', updatedAt: LATER }] });
+
+      expect(await pullLiveRows('PigRecord')).toMatchObject([{ notes: 'Torn\nPale' }]);
+    });
+
+    test('gives a late score to the last survivor of successive merges', async () => {
+      const { score, survivor, push, merge, pullLiveRows } = await setUpMerge();
+      const lastSurvivor = { ...survivor, id: randomUUID() };
+      await push({ PigRecord: [lastSurvivor] });
+      await merge();
+      await merge(survivor, lastSurvivor.id);
+
+      await push({ LiverScore: [{ ...score, milkSpotBand: 'high', updatedAt: LATER }] });
+
+      expect(await pullLiveRows('LiverScore')).toMatchObject([
+        { pigId: lastSurvivor.id, milkSpotBand: 'high' },
+      ]);
+    });
+
+    test('gives nothing to a pig of another farm', async () => {
+      const { merge } = await setUpMerge();
+      const otherFarm = await pushFarm(owner);
+
+      await merge(undefined, otherFarm.pig.id);
+
+      expect((await otherFarm.pull()).tables.Photo).toEqual([otherFarm.photo]);
+    });
+
+    test('is deleted if it names itself as the survivor', async () => {
+      const { pig, merge, pullLiveRows } = await setUpMerge();
+
+      await merge(pig, pig.id);
+
+      expect(await pullLiveRows('LiverScore')).toEqual([]);
+    });
+  });
+
   test('a deleted session that has a live pig is restored as a draft', async () => {
     const { push, session } = await pushFarm(owner);
 

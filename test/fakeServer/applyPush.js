@@ -1,8 +1,9 @@
+import { applyMerges } from './applyMerges';
 import { KEY_FIELDS } from './ServerState';
 
 const MAX_CLOCK_LEAD_MS = 60_000;
 const PIG_CHILD_TABLES = ['LungScore', 'IntestineScore', 'HeartScore', 'LiverScore', 'Photo'];
-const TOMBSTONE_FIELDS = ['id', 'sessionId', 'pigId', 'updatedAt'];
+const TOMBSTONE_FIELDS = ['id', 'sessionId', 'pigId', 'mergedIntoId', 'updatedAt'];
 const OPTIONAL_FIELDS = {
   Farm: { location: null, notes: null, deleted: false },
   Session: { lungMethod: null },
@@ -14,7 +15,7 @@ const addMillisecond = (time) => new Date(Date.parse(time) + 1).toISOString();
 
 function toTombstone(table, row) {
   const entries = Object.entries(row).filter(
-    ([field]) => table === 'Session' || TOMBSTONE_FIELDS.includes(field),
+    ([field, value]) => table === 'Session' || (TOMBSTONE_FIELDS.includes(field) && value),
   );
   return { ...Object.fromEntries(entries), deleted: true };
 }
@@ -24,6 +25,8 @@ class Push {
   writeCount = 0;
   writtenRecords = new Set();
   hasServerChanges = false;
+  /** The live versions of pigs that lost to a tombstone. */
+  displacedPigs = [];
 
   constructor(state, farm) {
     this.state = state;
@@ -81,6 +84,9 @@ class Push {
     const storedRow = this.getRecord(table, id)?.row;
     const isNewer = !storedRow?.updatedAt || row.updatedAt > storedRow.updatedAt;
     const wins = table === 'PigRecord' ? !storedRow?.deleted && (row.deleted || isNewer) : isNewer;
+    if (table === 'PigRecord' && storedRow && storedRow.deleted !== row.deleted) {
+      this.displacedPigs.push(row.deleted ? storedRow : row);
+    }
     if (!wins) return false;
     const protectedFields = this.getProtectedFields(table, row, storedRow);
     this.hasServerChanges ||= ['authorId', 'remoteKey'].some(
@@ -138,6 +144,7 @@ export function applyPush(state, farm, tables) {
   const outcomesByTable = ['Farm', ...Object.keys(KEY_FIELDS)]
     .filter((table) => tables[table])
     .map((table) => [table, tables[table].map((row) => push.applyRow(table, row))]);
+  applyMerges(push);
   push.enforceParentRules();
 
   const previousSyncVersion = farm.syncVersion;

@@ -1,5 +1,5 @@
 import { queryColumn, queryRows } from '../database.js';
-import { omitDeletedContent, pickFields, SYNCED_TABLES } from '../sync/tables.js';
+import { pickFields, pickWireFields, SYNCED_TABLES } from '../sync/tables.js';
 
 // Identifiers in these statements come from the table definitions, never from a request.
 
@@ -21,7 +21,7 @@ function buildSelectList(table) {
 async function selectRows(database, table, condition, parameters) {
   const sql = `SELECT ${buildSelectList(table)} FROM ${table.sqlName} WHERE ${condition}`;
   const rows = await queryRows(database, sql, parameters);
-  return rows.map((row) => omitDeletedContent(table, row));
+  return rows.map((row) => pickWireFields(table, row));
 }
 
 /** Lists the rows with `since < sync_version <= until`, in their wire format. */
@@ -62,7 +62,7 @@ export async function upsertRows(client, table, { farmId, syncVersion }, rows) {
   const fields = Object.keys(table.columnTypes).filter((field) => field !== 'farmId');
   const columns = ['sync_version', ...fields.map(getColumnName)];
   const keyColumn = getColumnName(table.keyField);
-  const knownValues = rows.map((row) => pickFields(omitDeletedContent(table, row), fields));
+  const knownValues = rows.map((row) => pickFields(pickWireFields(table, row), fields));
   return queryColumn(
     client,
     `INSERT INTO ${table.sqlName} AS stored (farm_id, ${columns})

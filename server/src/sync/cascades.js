@@ -1,5 +1,6 @@
 import { restoreSessionsWithLivePigs } from '../repositories/sessionRepository.js';
 import { writeChildTombstones } from '../repositories/syncedRowRepository.js';
+import { applyMerges } from './merges.js';
 import { PIG_CHILD_TABLES, PIG_RECORD, SESSION, SESSION_CONCLUSION } from './tables.js';
 
 function listDeletedIds(outcome) {
@@ -7,8 +8,8 @@ function listDeletedIds(outcome) {
 }
 
 /**
- * Runs after a push has written its tables. It restores deleted sessions that have a live pig, and
- * deletes the conclusions of deleted sessions and the scores and photos of deleted pigs.
+ * Runs after a push has written its tables. It restores deleted sessions that have a live pig,
+ * applies merges, and deletes the conclusions of deleted sessions and the rows of deleted pigs.
  *
  * @param outcomes a map from table to the result of `writeTable`
  * @returns a map from table to the ids of the rows that changed
@@ -31,10 +32,16 @@ export async function applyCascades(client, push, outcomes) {
     await writeChildTombstones(client, SESSION_CONCLUSION, push, emptySessionIds),
   );
 
-  const deletedPigIds = listDeletedIds(outcomes.get(PIG_RECORD));
+  const deletedPigIds = [
+    ...listDeletedIds(outcomes.get(PIG_RECORD)),
+    ...PIG_CHILD_TABLES.flatMap((table) => outcomes.get(table)?.deletedParentIds ?? []),
+  ];
+  const displacedPigs = outcomes.get(PIG_RECORD)?.displacedRows ?? [];
+  const mergedIds = await applyMerges(client, push, { deletedPigIds, displacedPigs });
+  changedIds.set(PIG_RECORD, mergedIds.get(PIG_RECORD) ?? []);
   for (const table of PIG_CHILD_TABLES) {
-    const pigIds = [...deletedPigIds, ...(outcomes.get(table)?.deletedParentIds ?? [])];
-    changedIds.set(table, await writeChildTombstones(client, table, push, pigIds));
+    const deletedIds = await writeChildTombstones(client, table, push, deletedPigIds);
+    changedIds.set(table, [...(mergedIds.get(table) ?? []), ...deletedIds]);
   }
   return changedIds;
 }

@@ -37,13 +37,14 @@ function findRejectionCode(table, row, { states, parents }, farmId) {
 /**
  * Writes the pushed rows of one table that win against the stored ones. The caller holds the farm's
  * lock and has written the parent table's `push.writtenParents`. `deletedParentIds` are the deleted
- * parents of written rows.
+ * parents of written rows, and `displacedRows` the live versions that lost to a tombstone.
  */
 export async function writeTable(client, table, pushedRows, push) {
   const { validRows, rejected, hasCleanedText } = validateRows(table, pushedRows, push);
   const stored = await readStoredState(client, table, validRows, push);
   const winningRows = [];
   const supersededIds = [];
+  const displacedRows = [];
   let hasAlteredRows = hasCleanedText;
 
   for (const row of validRows) {
@@ -51,8 +52,11 @@ export async function writeTable(client, table, pushedRows, push) {
     const storedRow = stored.storedRows.get(id);
     const code = findRejectionCode(table, row, stored, push.farmId);
     if (code) rejected.push({ id, code });
-    else if (!shouldReplaceRow(table, storedRow, row)) supersededIds.push(id);
-    else {
+    else if (!shouldReplaceRow(table, storedRow, row)) {
+      supersededIds.push(id);
+      if (storedRow.deleted && !row.deleted) displacedRows.push(row);
+    } else {
+      if (row.deleted && storedRow?.deleted === false) displacedRows.push(storedRow);
       const ownedFields = getServerOwnedFields(table, storedRow, row, push.memberIds);
       hasAlteredRows ||= Object.entries(ownedFields).some(
         ([field, value]) => (row[field] ?? null) !== value,
@@ -70,5 +74,5 @@ export async function writeTable(client, table, pushedRows, push) {
   const deletedParentIds = [...stored.parents.values()]
     .filter((parent) => parent.deleted)
     .map((parent) => parent.id);
-  return { writtenRows, supersededIds, rejected, hasAlteredRows, deletedParentIds };
+  return { writtenRows, supersededIds, rejected, hasAlteredRows, deletedParentIds, displacedRows };
 }

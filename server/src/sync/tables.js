@@ -1,9 +1,15 @@
-function defineTable({ keyField, parent, fields, ...table }) {
-  const columnTypes = { ...fields, updatedAt: 'timestamptz', deleted: 'boolean' };
+function defineTable({ keyField, parent, fields, deletionFields = {}, ...table }) {
+  const columnTypes = {
+    ...fields,
+    ...deletionFields,
+    updatedAt: 'timestamptz',
+    deleted: 'boolean',
+  };
   const tombstoneFields = parent
-    ? [...new Set([keyField, parent.field]), 'updatedAt', 'deleted']
+    ? [...new Set([keyField, parent.field]), ...Object.keys(deletionFields), 'updatedAt', 'deleted']
     : Object.keys(columnTypes);
-  return { ...table, keyField, parent, columnTypes, tombstoneFields };
+  const liveFields = Object.keys(columnTypes).filter((field) => !(field in deletionFields));
+  return { ...table, keyField, parent, columnTypes, liveFields, tombstoneFields };
 }
 
 // A session has no parent here, and its tombstone keeps every field so that it can be restored.
@@ -41,6 +47,7 @@ export const PIG_RECORD = defineTable({
   keyField: 'id',
   parent: { table: SESSION, field: 'sessionId' },
   fields: { id: 'uuid', sessionId: 'uuid', pigNo: 'smallint', notes: 'text' },
+  deletionFields: { mergedIntoId: 'uuid' },
 });
 
 function defineScoreTable(name, sqlName, fields) {
@@ -54,7 +61,7 @@ function defineScoreTable(name, sqlName, fields) {
   });
 }
 
-const SCORE_TABLES = [
+export const SCORE_TABLES = [
   defineScoreTable('LungScore', 'lung_scores', {
     method: 'text',
     lobes: 'jsonb',
@@ -104,7 +111,10 @@ export function pickFields(row, fields) {
   return pickedFields;
 }
 
-/** Returns a live row unchanged, and a deleted one without its content. */
-export function omitDeletedContent(table, row) {
-  return row.deleted ? pickFields(row, table.tombstoneFields) : row;
+/** Returns the fields that `row` has on the wire: a tombstone has no content. */
+export function pickWireFields(table, row) {
+  if (!row.deleted) return table === PIG_RECORD ? pickFields(row, table.liveFields) : row;
+  const tombstone = pickFields(row, table.tombstoneFields);
+  if (tombstone.mergedIntoId === null) delete tombstone.mergedIntoId;
+  return tombstone;
 }

@@ -13,8 +13,8 @@ function MergeDialog({ sessionId, onClose }) {
   const isCancelledRef = useRef(false);
 
   async function mergeDuplicates() {
-    // A merge deletes one record of each pair, and with it any score that has not been pulled yet.
-    await syncStore.syncNow();
+    // A score that has not been pulled yet can make a pair's organs overlap, which rules it out.
+    await syncStore.syncRows();
     if (!isCancelledRef.current) {
       await pigRepository.mergeDuplicates(sessionId);
     }
