@@ -12,14 +12,15 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
 import { ImageDetails } from './ImageDetails';
 
-const IMAGE_HEIGHT_RATIO = 0.5;
+const IMAGE_HEIGHT_RATIO = 0.52;
 
 /** A square from edge to edge, or with round corners where the window's height limits it. */
 function useImageStyle() {
   const { width, height } = useWindowDimensions();
-  const sideLength = Math.min(width, height * IMAGE_HEIGHT_RATIO);
-  const borderRadius = sideLength < width ? radius.card : 0;
-  return { width: sideLength, height: sideLength, borderRadius, alignSelf: 'center' };
+  const maximumHeight = height * IMAGE_HEIGHT_RATIO;
+  if (width <= maximumHeight) return { width, height: width };
+  const sideLength = Math.min(width - 2 * spacing.lg, maximumHeight);
+  return { width: sideLength, height: sideLength, borderRadius: radius.card, alignSelf: 'center' };
 }
 
 export const CatalogueImageScreen = observer(function CatalogueImageScreen({ navigation, route }) {

@@ -14,7 +14,7 @@ import {
 function Fact({ label, value }) {
   return (
     <View accessible aria-label={`${label}: ${value}`}>
-      <Text variant="figureSmall" color="onFeature">
+      <Text variant="figureSmall" color="onFeature" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
         {value}
       </Text>
       <Text variant="secondary" color="onFeatureSecondary">
