@@ -9,6 +9,7 @@ import { captureScreen } from './captureScreen';
 import { applyVariant, VARIANTS } from './variants';
 
 const TEMPLATE_DEVICE_ID = 'template';
+const ERROR_SUFFIX = 'scenario-error';
 const FIRST_SYNC_IDLE_MS = 1200;
 
 async function signInAndSync(device, user) {
@@ -60,11 +61,11 @@ export class ScenarioRunner {
       };
       await scenario.run(device, { page, capture, users, mailbox: this.target.mailbox });
       await capture();
-      await rm(getPath('failed'), { force: true });
+      await rm(getPath(ERROR_SUFFIX), { force: true });
     } catch (error) {
       result.errors.push(error.message);
-      result.paths.push(getPath('failed'));
-      await page.screenshot({ path: getPath('failed') });
+      result.paths.push(getPath(ERROR_SUFFIX));
+      await page.screenshot({ path: getPath(ERROR_SUFFIX) });
     }
     await this.#runStorageCommand(page, 'erase', deviceId);
     await page.close();
