@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FeatureCard } from '../../components/FeatureCard';
 import { Text } from '../../components/Text';
 import { getKappaLevel } from '../../domain/calibration';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 
 function Figure({ label, value, note }) {
-  const styles = useStyles();
   return (
     <View accessible style={styles.figure}>
       <Text variant="secondary" color="onFeatureSecondary">
@@ -26,10 +26,9 @@ function Figure({ label, value, note }) {
 
 export function ResultCard({ result: { correctCount, questionCount, kappa } }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatNumber, formatPercent } = useFormatters();
   return (
-    <View style={styles.card}>
+    <FeatureCard>
       <Text role="heading" variant="heading" color="onFeature">
         {t(`calibration.level.${getKappaLevel(kappa)}`)}
       </Text>
@@ -44,17 +43,11 @@ export function ResultCard({ result: { correctCount, questionCount, kappa } }) {
       <Text variant="secondary" color="onFeatureSecondary">
         {t('calibration.kappaExplanation')}
       </Text>
-    </View>
+    </FeatureCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.card,
-    backgroundColor: colors.feature,
-  },
+const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   figure: { flexGrow: 1 },
-}));
+});

@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { FeatureCard } from '../../components/FeatureCard';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { getSessionTitle } from '../../domain/sessions';
 import { joinDetails } from '../../domain/text';
 import { ROUTES } from '../../navigation/routes';
-import { createStylesHook, radius, spacing, useIsTextEnlarged } from '../../styles';
+import { spacing, useIsTextEnlarged } from '../../styles';
 
 // On a narrower screen the full-size logo would wrap the button's label.
 const FULL_LOGO_SCREEN_WIDTH = 390;
 
 export function DraftCard({ session, pigNo }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isTextEnlarged = useIsTextEnlarged();
   const logoHeight = useWindowDimensions().width < FULL_LOGO_SCREEN_WIDTH ? 80 : 112;
   return (
-    <View style={styles.card}>
+    <FeatureCard style={styles.card}>
       <View style={styles.texts}>
         <Text variant="secondary" color="onFeatureSecondary">
           {joinDetails([t('domain.status.draft'), t(`domain.context.${session.context}`)])}
@@ -43,20 +43,12 @@ export function DraftCard({ session, pigNo }) {
           <Logo height={logoHeight} />
         </View>
       )}
-    </View>
+    </FeatureCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.lg,
-    paddingRight: spacing.md,
-    backgroundColor: colors.feature,
-    borderRadius: radius.card,
-  },
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.md },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
   button: { maxWidth: '100%', marginTop: spacing.md },
-}));
+});

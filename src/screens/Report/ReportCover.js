@@ -1,16 +1,16 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FeatureCard } from '../../components/FeatureCard';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { useReportText } from '../../i18n/reportText';
-import { createStylesHook, radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 
 /** The letterhead and session facts, as the PDF's first page has them. */
 export function ReportCover({ report }) {
-  const styles = useStyles();
   const { describeAssessor, listFacts } = useReportText();
   const { assessor, session } = report;
   return (
-    <View style={styles.cover}>
+    <FeatureCard>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {Boolean(assessor.organisation) && (
@@ -41,20 +41,14 @@ export function ReportCover({ report }) {
           {describeAssessor(assessor)}
         </Text>
       )}
-    </View>
+    </FeatureCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  cover: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.card,
-    backgroundColor: colors.feature,
-  },
+const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   // Facts line up in two columns. One that is wider than a column takes a whole line.
   fact: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
-}));
+});
