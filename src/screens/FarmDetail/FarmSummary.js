@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FeatureCard } from '../../components/FeatureCard';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
-import {
-  createStylesHook,
-  FIXED_LAYOUT_FONT_SCALE,
-  radius,
-  spacing,
-  useIsTextEnlarged,
-} from '../../styles';
+import { FIXED_LAYOUT_FONT_SCALE, spacing, useIsTextEnlarged } from '../../styles';
 
 function Fact({ label, value }) {
   return (
@@ -26,11 +21,10 @@ function Fact({ label, value }) {
 
 export function FarmSummary({ farm }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isTextEnlarged = useIsTextEnlarged();
   const { formatNumber, formatShortDate } = useFormatters();
   return (
-    <View style={styles.card}>
+    <FeatureCard style={styles.card}>
       <View style={styles.header}>
         <View style={styles.texts}>
           <Text
@@ -62,18 +56,13 @@ export function FarmSummary({ farm }) {
           value={farm.isOwner ? t('farms.role.owner') : t('farms.role.member')}
         />
       </View>
-    </View>
+    </FeatureCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: spacing.lg,
-    padding: spacing.lg,
-    backgroundColor: colors.feature,
-    borderRadius: radius.card,
-  },
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
-}));
+});
