@@ -10,10 +10,10 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 import { usePendingLink } from './usePendingLink';
 
 /** An app that was killed during scoring reopens there. */
-function getInitialState({ interruptedTarget }) {
+function getInitialState({ savedTarget }) {
   const routes = [{ name: ROUTES.Tabs }];
-  if (interruptedTarget) {
-    routes.push({ name: ROUTES.Scoring, params: interruptedTarget });
+  if (savedTarget) {
+    routes.push({ name: ROUTES.Scoring, params: savedTarget });
   }
   return { routes };
 }

@@ -52,7 +52,7 @@ export class PhotoStore {
   }
 
   /** Resolves to the absolute path of the photo's file, which it downloads if this phone lacks it. */
-  async getPhotoPath({ id, localUri }) {
+  async loadPhotoFile({ id, localUri }) {
     const { platform, syncStore } = this.#workspace;
     const { files } = platform;
     const isOnDevice = localUri !== null && (await files.exists(getPhotoPath(files, localUri)));

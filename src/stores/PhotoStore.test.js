@@ -64,7 +64,7 @@ test('a photo is found without a download after the documents directory is renam
   const photo = await importPhoto(context);
   const platform = context.platform.controls.restart({ documentsDirectory: '/renamed' });
   const store = new PhotoStore({ ...context, platform });
-  expect(await store.getPhotoPath(photo)).toBe(`/renamed/${photo.localUri}`);
+  expect(await store.loadPhotoFile(photo)).toBe(`/renamed/${photo.localUri}`);
   expect(context.syncStore.downloadPhoto).not.toHaveBeenCalled();
 });
 
@@ -72,7 +72,7 @@ test.each([null, `${photoDirectory}/missing.jpg`])(
   'a photo with localUri %p is downloaded',
   async (localUri) => {
     const { platform, store } = createStore();
-    expect(await store.getPhotoPath({ id: 'photo-1', localUri })).toBe(
+    expect(await store.loadPhotoFile({ id: 'photo-1', localUri })).toBe(
       `${platform.files.getDocumentsDirectory()}/${photoDirectory}/photo-1.jpg`,
     );
   },

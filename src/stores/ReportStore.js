@@ -84,7 +84,7 @@ export class ReportStore {
     const readPhoto = async (photo) => ({
       photo,
       base64: await photoStore
-        .getPhotoPath(photo)
+        .loadPhotoFile(photo)
         .then((path) => platform.files.readBase64(path))
         .catch(() => null),
     });

@@ -14,7 +14,7 @@ const TARGET_KEY = 'scoringTarget';
  */
 export class ScoringStore {
   /** The target that is open, or that was when the app was last killed. */
-  interruptedTarget = null;
+  savedTarget = null;
   /** `{ editor, cursor }` once open; null when the session or pig no longer exists. */
   scoring = undefined;
   openError = null;
@@ -36,7 +36,7 @@ export class ScoringStore {
   }
 
   async restore() {
-    this.interruptedTarget = await this.#workspace.userStorage.getJson(TARGET_KEY);
+    this.savedTarget = await this.#workspace.userStorage.getJson(TARGET_KEY);
   }
 
   async open(target) {
@@ -58,13 +58,13 @@ export class ScoringStore {
     }
   }
 
-  /** Ends scoring. The screen keeps its last state while it slides away. */
+  /** Ends scoring. `scoring` stays set for the closing transition of the screen. */
   async close() {
     this.#openCount += 1;
     this.#unsubscribe?.();
     await this.#saveTarget(null);
     await this.writer.flush();
-    this.#workspace.syncStore.setScoringActive(this.interruptedTarget !== null);
+    this.#workspace.syncStore.setScoringActive(this.savedTarget !== null);
   }
 
   async reopenSession() {
@@ -91,7 +91,7 @@ export class ScoringStore {
 
   /** A failure only costs the reopening after a kill, so it must not stop scoring. */
   async #saveTarget(target) {
-    this.interruptedTarget = target;
+    this.savedTarget = target;
     await Promise.allSettled([this.#workspace.userStorage.setJson(TARGET_KEY, target)]);
   }
 

@@ -16,7 +16,7 @@ export function usePhotoFile({ id, localUri, remoteKey }) {
   useEffect(() => {
     let isCurrent = true;
     photoStore
-      .getPhotoPath({ id, localUri })
+      .loadPhotoFile({ id, localUri })
       .then((path) => ({ status: 'ready', source: { uri: platform.files.getUri(path) } }))
       .catch((error) => ({ status: STATUSES_BY_ERROR_KIND[error.kind] ?? 'failed' }))
       .then((outcome) => isCurrent && setResult({ id, ...outcome }));

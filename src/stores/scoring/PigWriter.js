@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 
-/** Writes pig edits in order, behind the screen. After a failure it keeps them for the next try. */
+/** Writes pig edits in order, asynchronously. After a failure it keeps them for the next try. */
 export class PigWriter {
   /** Why the last write failed, until one succeeds. */
   error = null;
