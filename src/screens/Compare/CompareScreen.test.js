@@ -33,20 +33,25 @@ test('a session that gains a second lung method is left out', async () => {
   expect(await screen.findByText('B-2 is left out')).toBeVisible();
 });
 
-test('a session has the same figure in the dashboard, Compare and its detail', async () => {
-  const figure = 'Pneumonia: 42%, 50 of 120 affected, 95% interval 33–51%. Show explanation';
-  await renderBatches([NEWER_BATCH, OLDER_BATCH]);
+describe('a session has the same figure', () => {
+  const FIGURE = '42%, 50 of 120 affected, 95% interval 33–51%';
+  const EXPLAINED_FIGURE = `Pneumonia: ${FIGURE}. Show explanation`;
 
-  await openDashboard();
-  expect(await screen.findByRole('button', { name: figure })).toBeVisible();
+  test('in the dashboard', async () => {
+    await renderBatches([NEWER_BATCH, OLDER_BATCH]);
+    await openDashboard();
+    expect(await screen.findByRole('button', { name: EXPLAINED_FIGURE })).toBeVisible();
+  });
 
-  await press('Compare all figures');
-  await screen.findByRole('heading', { name: 'Sessions' });
-  expect(getRow('Pneumonia')).toHaveAccessibleName(
-    /B-2: 42%, 50 of 120 affected, 95% interval 33–51%$/,
-  );
+  test('in Compare', async () => {
+    await openCompare([NEWER_BATCH, OLDER_BATCH]);
+    expect(getRow('Pneumonia')).toHaveAccessibleName(new RegExp(`B-2: ${FIGURE}$`));
+  });
 
-  await press(/^B-2,/);
-  await screen.findByRole('button', { name: 'Create report' });
-  expect(screen.getByRole('button', { name: figure })).toBeVisible();
+  test('in its detail', async () => {
+    await openCompare([NEWER_BATCH, OLDER_BATCH]);
+    await press(/^B-2,/);
+    await screen.findByRole('button', { name: 'Create report' });
+    expect(screen.getByRole('button', { name: EXPLAINED_FIGURE })).toBeVisible();
+  });
 });
