@@ -7,6 +7,13 @@ const MAXIMUM_FRACTION_DIGITS = 2;
 // A date this recent is unambiguous without its year.
 const RECENT_DAY_COUNT = 180;
 
+/** Hermes on iOS rounds a tie to the even digit, so 12.5% would be 12% there and 13% on Android. */
+function roundHalfAwayFromZero(value, factor) {
+  // toPrecision removes the product's floating-point error: 0.145 * 100 is 14.499999999999998.
+  const magnitude = Number((Math.abs(value) * factor).toPrecision(15));
+  return (Math.sign(value) * Math.round(magnitude)) / factor;
+}
+
 /** Returns one formatter per number of fraction digits. A value above zero never formats as 0. */
 function createNumberFormatters(locale, { style, scale }) {
   return Array.from({ length: MAXIMUM_FRACTION_DIGITS + 1 }, (_, fractionDigits) => {
@@ -15,11 +22,13 @@ function createNumberFormatters(locale, { style, scale }) {
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     });
-    const smallestValue = 10 ** -fractionDigits / scale;
-    return (value) =>
-      value > 0 && value < smallestValue / 2
-        ? `<${numberFormat.format(smallestValue)}`
-        : numberFormat.format(value);
+    const factor = 10 ** fractionDigits * scale;
+    return (value) => {
+      const roundedValue = roundHalfAwayFromZero(value, factor);
+      return value > 0 && roundedValue === 0
+        ? `<${numberFormat.format(1 / factor)}`
+        : numberFormat.format(roundedValue);
+    };
   });
 }
 

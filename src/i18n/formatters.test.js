@@ -16,6 +16,22 @@ test('a number above zero never formats as 0', () => {
   expect(english.formatNumber(0.004, 2)).toBe('<0.01');
 });
 
+test.each([
+  [5 / 40, '13'],
+  [1 / 200, '1'],
+  [29 / 200, '15'],
+])('%f rounds up to %s percent where Intl rounds a tie to even', (fraction, expectedDigits) => {
+  const { NumberFormat } = Intl;
+  const numberFormatSpy = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (locale, options) => new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+    );
+  const spanish = getFormatters('es');
+  numberFormatSpy.mockRestore();
+  expect(spanish.formatPercent(fraction)).toBe(`${expectedDigits}\u00a0%`);
+});
+
 test('zero formats as 0', () => {
   expect(english.formatPercent(0)).toBe('0%');
 });
