@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { DiscardDialog } from '../../components/DiscardDialog';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useConclusionDraft } from '../hooks/useConclusionDraft';
@@ -31,12 +31,23 @@ export function ConclusionEditor({ session, onClose }) {
     onClose();
   }
 
+  // Not a dialog: iOS leaves a modal on screen if it closes together with one that it presents.
+  const footer = (
+    <>
+      {isConfirmingDiscard && Boolean(errorMessage) && (
+        <Banner
+          isFixedLayout
+          tone="warning"
+          title={t('common.discardTitle')}
+          action={{ label: t('common.discard'), onPress: discardChanges }}
+        />
+      )}
+      <Button label={t('common.done')} onPress={finishEditing} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={t('results.conclusion.title')}
-      footer={<Button label={t('common.done')} onPress={finishEditing} />}
-      onClose={dismissEditor}
-    >
+    <Sheet title={t('results.conclusion.title')} footer={footer} onClose={dismissEditor}>
       <TextField
         multiline
         autoFocus
@@ -46,9 +57,6 @@ export function ConclusionEditor({ session, onClose }) {
         value={text}
         onChangeText={changeText}
       />
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
     </Sheet>
   );
 }

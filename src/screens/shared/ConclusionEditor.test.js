@@ -61,3 +61,10 @@ test('closing with text that cannot be saved asks first', async () => {
   await press('Close');
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
+
+test('discarding text that cannot be saved closes the editor', async () => {
+  await type(FIELD_LABEL, 'a'.repeat(4001));
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
+});
