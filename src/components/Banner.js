@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 // The text is inset twice and the button once, so that a one-line banner stays low.
 const INSET = 6;
@@ -31,14 +32,10 @@ export function Banner({ tone = 'neutral', icon, title, message, action, isFixed
   const textWidth = TEXT_WIDTHS[message?.length > LONG_MESSAGE_LENGTH ? 'long' : 'short'];
   const flexBasis = textWidth * Math.min(fontScale, maximumScale ?? Infinity);
   const isAlert = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <View
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        aria-live={isAlert ? 'polite' : undefined}
-        style={[styles.content, { flexBasis }]}
-      >
+      <View accessible role={isAlert ? 'alert' : undefined} style={[styles.content, { flexBasis }]}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={content} />
         <View style={styles.texts}>
           {Boolean(title) && (

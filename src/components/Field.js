@@ -2,16 +2,18 @@ import { View } from 'react-native';
 import { createStylesHook, radius, sizes, spacing } from '../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The label above a form control, and its error or hint below. */
 export function Field({ label, error, hint, style, children }) {
   const styles = useFieldStyles();
+  useAnnouncement(error && [label, error].filter(Boolean).join(': '));
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+        <Text role="alert" variant="secondary" color="danger">
           {error}
         </Text>
       )}

@@ -8,7 +8,12 @@ export function LoadingState({ message }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={colors.primary}
+      />
       {Boolean(message) && (
         <Text color="textSecondary" align="center">
           {message}

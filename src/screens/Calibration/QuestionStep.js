@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useReferenceText } from '../../i18n/referenceText';
 import { radius, spacing } from '../../styles';
 import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
@@ -41,14 +42,13 @@ function Feedback({ round, answer: { image, value, trueValue } }) {
   const { formatTrueValue, getCaption } = useReferenceText(round.method);
   const answer = formatTrueValue(image, round.scale);
   const isCorrect = value === trueValue;
+  const title = isCorrect
+    ? t('calibration.correct', { answer })
+    : t('calibration.incorrect', { answer });
+  // A warning banner announces itself.
+  useAnnouncement(isCorrect && title);
   return (
-    <Banner
-      tone={isCorrect ? 'primary' : 'warning'}
-      title={
-        isCorrect ? t('calibration.correct', { answer }) : t('calibration.incorrect', { answer })
-      }
-      message={getCaption(image)}
-    />
+    <Banner tone={isCorrect ? 'primary' : 'warning'} title={title} message={getCaption(image)} />
   );
 }
 
@@ -102,7 +102,7 @@ export const QuestionStep = observer(function QuestionStep({ store, navigation }
         })}
       </Text>
       <QuestionImage image={image} />
-      <View aria-live="polite">{answer && <Feedback round={round} answer={answer} />}</View>
+      <View>{answer && <Feedback round={round} answer={answer} />}</View>
       {isLeaving && (
         <ConfirmDialog
           title={t('calibration.leaveTitle')}

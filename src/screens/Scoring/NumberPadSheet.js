@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../styles';
 
 const DIGIT_ROWS = [
@@ -38,6 +39,7 @@ export function NumberPadSheet({ title, initialValue, limits, validate, onSubmit
   const [digits, setDigits] = useState('');
   const [error, setError] = useState();
   const value = digits === '' ? initialValue : Number(digits);
+  useAnnouncement(digits);
 
   function changeDigits(nextDigits) {
     setError(undefined);
@@ -72,11 +74,7 @@ export function NumberPadSheet({ title, initialValue, limits, validate, onSubmit
             error ? fieldStyles.invalid : fieldStyles.focused,
           ]}
         >
-          <Text
-            variant="figure"
-            color={digits === '' ? 'textSecondary' : 'text'}
-            aria-live="polite"
-          >
+          <Text variant="figure" color={digits === '' ? 'textSecondary' : 'text'}>
             {value}
           </Text>
         </View>

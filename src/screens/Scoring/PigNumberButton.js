@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import fieldLimits from '../../domain/fieldLimits.json';
 import { sizes, spacing } from '../../styles';
 import { NumberPadSheet } from './NumberPadSheet';
@@ -19,11 +20,11 @@ export const PigNumberButton = observer(function PigNumberButton() {
   const { editor } = useScoring();
   const { pigNo, isLocked } = editor;
   const [isEditing, setIsEditing] = useState(false);
+  useAnnouncement(t('domain.pig', { pigNo }));
   return (
     <>
       <Touchable
         aria-label={t('scoring.editPigNumber', { pigNo })}
-        aria-live="polite"
         disabled={isLocked}
         onPress={() => setIsEditing(true)}
         style={styles.button}

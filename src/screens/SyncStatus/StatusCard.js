@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatters } from '../../i18n/formatters';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { radius, spacing, useTheme } from '../../styles';
@@ -40,17 +41,19 @@ export const StatusCard = observer(function StatusCard() {
   const workspace = useWorkspace();
   const { lastError, lastSuccessAt } = workspace.syncStore;
   const stateName = getStateName(workspace);
+  const title = t(`sync.state.${stateName}.title`);
   const { icon, tone } = APPEARANCES[stateName];
   const isServerUnreachable = workspace.connectivityStore.isOnline && lastError?.kind === 'offline';
+  useAnnouncement(title);
 
   return (
     <Card>
-      <View accessible aria-live="polite" style={styles.summary}>
+      <View accessible style={styles.summary}>
         <View style={[styles.icon, { backgroundColor: colors[TONES[tone].background] }]}>
           <Icon name={icon} size={36} color={TONES[tone].content} />
         </View>
         <Text variant="heading" align="center">
-          {t(`sync.state.${stateName}.title`)}
+          {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
           {t(`sync.state.${stateName}.message`)}
