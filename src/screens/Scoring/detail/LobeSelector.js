@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LungDiagram } from '../../../components/LungDiagram';
@@ -53,6 +53,7 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
   const { editor } = useScoring();
   const { selectedLobeCode, lungMethod } = editor;
   const lobeValues = useSelection(selectLobeValues);
+  const touchedLobeCodeRef = useRef(null);
   const scale = height / lungOutline.height;
   const lobes = Object.fromEntries(
     LOBE_CODES.map((lobeCode) => [
@@ -61,17 +62,18 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
     ]),
   );
 
-  function selectNearestLobe({ nativeEvent }) {
-    editor.selectLobe(
-      findNearestLobe(nativeEvent.locationX / scale, nativeEvent.locationY / scale),
-    );
+  // Read at the start: Android gives a release's location relative to the view then under the finger.
+  function recordNearestLobe({ nativeEvent: { locationX, locationY } }) {
+    touchedLobeCodeRef.current = findNearestLobe(locationX / scale, locationY / scale);
   }
 
   return (
     <View
       role="radiogroup"
+      testID="lobeSelector"
       onStartShouldSetResponder={() => true}
-      onResponderRelease={selectNearestLobe}
+      onResponderGrant={recordNearestLobe}
+      onResponderRelease={() => editor.selectLobe(touchedLobeCodeRef.current)}
     >
       <View aria-hidden style={styles.diagram}>
         <LungDiagram

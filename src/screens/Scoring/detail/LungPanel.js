@@ -1,18 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { contentColumn, spacing } from '../../../styles';
 import { LobeScale } from './LobeScale';
 import { LungDiagramArea } from './LungDiagramArea';
+import { PanelScrollView } from './PanelScrollView';
 import { PleurisyScale } from './PleurisyScale';
 
 export function LungPanel() {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <PanelScrollView contentContainerStyle={styles.content}>
       <LungDiagramArea />
       <View style={styles.scales}>
         <LobeScale />
         <PleurisyScale />
       </View>
-    </ScrollView>
+    </PanelScrollView>
   );
 }
 

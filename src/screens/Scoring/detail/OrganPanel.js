@@ -1,18 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { screenContentStyle } from '../../../components/Screen';
 import { spacing } from '../../../styles';
 import { NoteAction, NotScoredAction } from './OrganActions';
+import { PanelScrollView } from './PanelScrollView';
 
 /** The frame of the intestine, heart and liver tabs. It scrolls only where it does not fit. */
 export function OrganPanel({ organ, children }) {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <PanelScrollView contentContainerStyle={styles.content}>
       {children}
       <View style={styles.actions}>
         <NoteAction />
         <NotScoredAction organ={organ} />
       </View>
-    </ScrollView>
+    </PanelScrollView>
   );
 }
 
