@@ -1,26 +1,10 @@
-import { createExportRepository } from '../database/exportRepository';
-import { createFarmRepository } from '../database/farmRepository';
+import { createRepositories } from '../database/createRepositories';
 import { openUserDatabase, removeUserDatabase } from '../database/openUserDatabase';
-import { createPhotoRepository } from '../database/photoRepository';
-import { createPigRepository } from '../database/pigRepository';
-import { createSessionRepository } from '../database/sessionRepository';
-import { createStatisticsRepository } from '../database/statisticsRepository';
 import { CatalogueStore } from './CatalogueStore';
 import { createJsonStorage } from './jsonStorage';
 import { PhotoStore } from './PhotoStore';
 import { ScoringStore } from './ScoringStore';
 import { SyncStore } from './SyncStore';
-
-function createRepositories(dependencies) {
-  return {
-    farmRepository: createFarmRepository(dependencies),
-    sessionRepository: createSessionRepository(dependencies),
-    pigRepository: createPigRepository(dependencies),
-    photoRepository: createPhotoRepository(dependencies),
-    statisticsRepository: createStatisticsRepository(dependencies),
-    exportRepository: createExportRepository(dependencies),
-  };
-}
 
 /**
  * Opens everything that belongs to one user on this phone: database, directories, repositories and

@@ -1,9 +1,6 @@
 import { createApiClient } from '../../src/api/createApiClient';
-import { createFarmRepository } from '../../src/database/farmRepository';
+import { createRepositories } from '../../src/database/createRepositories';
 import { openUserDatabase } from '../../src/database/openUserDatabase';
-import { createPhotoRepository } from '../../src/database/photoRepository';
-import { createPigRepository } from '../../src/database/pigRepository';
-import { createSessionRepository } from '../../src/database/sessionRepository';
 import { createSyncStatusRepository } from '../../src/database/syncStatusRepository';
 import { changeScore } from '../../src/domain/organs';
 import { setPigScore } from '../../src/domain/pigs';
@@ -46,13 +43,12 @@ export async function openDevice({
     account,
     clock,
     isScoring: false,
-    farmRepository: createFarmRepository(dependencies),
-    sessionRepository: createSessionRepository(dependencies),
-    pigRepository: createPigRepository(dependencies),
-    photoRepository: createPhotoRepository(dependencies),
+    ...createRepositories(dependencies),
     ...statusRepository,
     countPending: async () =>
-      Object.values(await statusRepository.countPendingRecords()).reduce((sum, n) => sum + n),
+      Object.values(await statusRepository.countPendingRecords()).reduce(
+        (sum, count) => sum + count,
+      ),
     countRows: async (tableName) =>
       (await device.database.queryRows(`SELECT COUNT(*) AS count FROM ${tableName}`))[0].count,
     sync: () => runSync(context),
