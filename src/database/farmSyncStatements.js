@@ -17,7 +17,7 @@ export function createServerStateStatement({ epoch, clockOffset }) {
   return ['UPDATE ServerState SET epoch = ?, clockOffset = ?', [epoch, clockOffset]];
 }
 
-/** From now on the server may have the farm, even if the response to the push is lost. */
+/** Records that the server may have the farm, even if the response to the push is lost. */
 export function createPushStartStatement(farmId) {
   return ['UPDATE Farm SET isPushStarted = 1 WHERE id = ?', [farmId]];
 }

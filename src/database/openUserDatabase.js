@@ -1,5 +1,8 @@
 import { MIGRATIONS } from './migrations';
 
+/** The `executeBatch` options for a write that is not the user's edit, and so starts no sync. */
+export const SYNC_ORIGIN = { origin: 'sync' };
+
 const getDatabaseName = (userId) => `pluckscore-${userId}.db`;
 
 async function migrateSchema(connection) {

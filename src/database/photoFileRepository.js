@@ -1,3 +1,4 @@
+import { SYNC_ORIGIN } from './openUserDatabase';
 import { LIVE_PHOTO_FILES } from './pendingRows';
 
 // The server takes a file only for a photo whose row it has accepted.
@@ -17,7 +18,7 @@ const SELECT_PURGED_FILES = `
 
 /** The state of the photo files on this phone: the upload queue, and the files to remove. */
 export function createPhotoFileRepository({ database }) {
-  const executeBatch = (statements) => database.executeBatch(statements, { origin: 'sync' });
+  const executeBatch = (statements) => database.executeBatch(statements, SYNC_ORIGIN);
 
   return {
     listUploads: () => database.queryRows(SELECT_UPLOADS),

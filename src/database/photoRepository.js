@@ -1,4 +1,5 @@
 import { createDeleteStatement, MARK_EDITED } from './editStatements';
+import { SYNC_ORIGIN } from './openUserDatabase';
 import { queryPhotos } from './pigQueries';
 import { PIG_CHILD_TABLES, TABLES } from './syncedTables';
 
@@ -39,7 +40,7 @@ export function createPhotoRepository({ database, getTime = Date.now }) {
           [id, localUri, id],
         ],
       ];
-      return database.executeBatch(statements, { origin: 'sync' });
+      return database.executeBatch(statements, SYNC_ORIGIN);
     },
   };
 }

@@ -27,7 +27,7 @@ export class Scheduler {
     return this.#queuedRun;
   }
 
-  /** Keeps a timer that is already set, so constant writing neither starves a run nor ends a backoff. */
+  /** Keeps a timer that is already set, so repeated calls neither postpone a run nor end a backoff. */
   runAfter(delayMs) {
     if (this.#timer === null && !this.#isStopped) {
       this.#timer = setTimeout(() => this.runNow(), delayMs);

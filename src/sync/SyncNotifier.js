@@ -1,9 +1,20 @@
+const TEXT_KEYS_BY_ID = {
+  uploadFailed: {
+    title: 'sync.notifications.uploadFailedTitle',
+    body: 'sync.notifications.uploadFailedBody',
+  },
+  syncCompleted: {
+    title: 'sync.notifications.completedTitle',
+    body: 'sync.notifications.completedBody',
+  },
+};
+
 /** Shows sync's local notifications. None appears during scoring: it waits until scoring ends. */
 export class SyncNotifier {
   #notifications;
   #i18n;
   #isScoring;
-  #queuedById = new Map();
+  #queuedIds = new Set();
 
   constructor({ platform, i18n, isScoring }) {
     this.#notifications = platform.notifications;
@@ -12,28 +23,25 @@ export class SyncNotifier {
   }
 
   queueUploadFailed() {
-    this.#queuedById.set('uploadFailed', (t) => ({
-      title: t('sync.notifications.uploadFailedTitle'),
-      body: t('sync.notifications.uploadFailedBody'),
-    }));
+    this.#queuedIds.add('uploadFailed');
   }
 
   queueSyncCompleted() {
-    this.#queuedById.set('syncCompleted', (t) => ({
-      title: t('sync.notifications.completedTitle'),
-      body: t('sync.notifications.completedBody'),
-    }));
+    this.#queuedIds.add('syncCompleted');
   }
 
   async showQueued() {
-    if (this.#isScoring() || this.#queuedById.size === 0) return;
-    const queued = [...this.#queuedById];
-    this.#queuedById.clear();
-    const t = (key) => this.#i18n.t(key);
+    if (this.#isScoring() || this.#queuedIds.size === 0) return;
+    const ids = [...this.#queuedIds];
+    this.#queuedIds.clear();
     await this.#notifications.requestPermission();
-    for (const [id, createText] of queued) {
-      const channelName = t('sync.notifications.channelName');
-      await this.#notifications.show({ id, channelName, ...createText(t) });
+    for (const id of ids) {
+      await this.#notifications.show({
+        id,
+        channelName: this.#i18n.t('sync.notifications.channelName'),
+        title: this.#i18n.t(TEXT_KEYS_BY_ID[id].title),
+        body: this.#i18n.t(TEXT_KEYS_BY_ID[id].body),
+      });
     }
   }
 }

@@ -1,7 +1,17 @@
 const PARALLEL_DOWNLOAD_COUNT = 4;
 
-/** Failures that the next image would meet too. */
-const CONNECTION_FAILURE_KINDS = ['offline', 'timeout', 'aborted', 'rateLimited'];
+/** Errors that would fail the download of every other image too. */
+const QUEUE_STOPPING_ERROR_KINDS = ['offline', 'timeout', 'aborted', 'rateLimited'];
+
+/** Returns one image per file, thumbnails first. Images with the same content share a `remoteKey`. */
+function createDownloadQueue(images) {
+  const sortedImages = [...images].sort((first, second) => second.isThumbnail - first.isThumbnail);
+  const imagesByKey = new Map();
+  for (const image of sortedImages) {
+    if (!imagesByKey.has(image.remoteKey)) imagesByKey.set(image.remoteKey, image);
+  }
+  return [...imagesByKey.values()];
+}
 
 /** The image files on the phone. A file gets its `remoteKey` as name only once it is complete. */
 export function createCatalogueFiles({ files, api }) {
@@ -19,14 +29,9 @@ export function createCatalogueFiles({ files, api }) {
     await files.move(temporaryPath, getPath(remoteKey));
   }
 
-  /** Downloads thumbnails first. One bad image does not block the rest; its error is thrown last. */
+  /** A failed image does not block the others. The first error is thrown at the end. */
   async function downloadImages(images, { signal, onDownloaded }) {
-    const queue = [...images]
-      .sort((first, second) => second.isThumbnail - first.isThumbnail)
-      .filter(
-        (image, index, all) =>
-          all.findIndex(({ remoteKey }) => remoteKey === image.remoteKey) === index,
-      );
+    const queue = createDownloadQueue(images);
     const errors = [];
 
     async function drainQueue() {
@@ -37,7 +42,7 @@ export function createCatalogueFiles({ files, api }) {
           onDownloaded(image);
         } catch (error) {
           errors.push(error);
-          if (CONNECTION_FAILURE_KINDS.includes(error.kind)) queue.length = 0;
+          if (QUEUE_STOPPING_ERROR_KINDS.includes(error.kind)) queue.length = 0;
         }
       }
     }

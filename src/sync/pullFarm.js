@@ -1,11 +1,11 @@
 import { createCursorStatement } from '../database/farmSyncStatements';
+import { SYNC_ORIGIN } from '../database/openUserDatabase';
 import { createPulledRowStatements } from '../database/serverRowStatements';
 import { splitIntoChunks } from '../database/sql';
 import { PULLED_TABLES } from '../database/syncedTables';
 
 const TABLE_NAMES = PULLED_TABLES.map((table) => table.name);
-const SCORING_ROW_COUNT = 100;
-const SYNC_ORIGIN = { origin: 'sync' };
+const ROWS_PER_CHUNK = 100;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -20,7 +20,7 @@ function writeWholePage(database, page, cursorStatement) {
 // interrupted is pulled again.
 async function writePageInChunks(database, page, cursorStatement) {
   for (const table of PULLED_TABLES) {
-    for (const rows of splitIntoChunks(page.tables[table.name], SCORING_ROW_COUNT)) {
+    for (const rows of splitIntoChunks(page.tables[table.name], ROWS_PER_CHUNK)) {
       await yieldToEventLoop();
       await database.executeBatch(createPulledRowStatements(table, rows), SYNC_ORIGIN);
     }

@@ -6,13 +6,14 @@ import {
   getEpoch,
   listFarmCursors,
 } from '../database/farmSyncStatements';
+import { SYNC_ORIGIN } from '../database/openUserDatabase';
 
 const MAXIMUM_CLOCK_LEAD_MS = 60_000;
 
 /**
  * Stores the farm list and the clock offset, and prepares the pending rows for a push. Returns
- * `{ id, epoch, cursor, syncVersion, isMissing }` for each farm that the user can access. A farm
- * that the list does not name is kept, with a syncVersion of 0. `isMissing` if it once was named.
+ * `{ id, epoch, cursor, syncVersion, isMissing }` for each farm that the user can access. A local
+ * farm that is not in the list has a `syncVersion` of 0, and `isMissing` if it had synced before.
  */
 export async function pullFarmList({ api, database, getTime, signal }) {
   const { epoch, serverTime, farms } = await api.listFarms({ signal });
@@ -28,7 +29,7 @@ export async function pullFarmList({ api, database, getTime, signal }) {
       ...createTimestampLimitStatements(serverTimeMs + MAXIMUM_CLOCK_LEAD_MS),
       ...farms.flatMap(createFarmStatements),
     ],
-    { origin: 'sync' },
+    SYNC_ORIGIN,
   );
 
   const syncVersions = new Map(farms.map((farm) => [farm.id, farm.syncVersion]));

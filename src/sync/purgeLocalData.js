@@ -1,3 +1,4 @@
+import { SYNC_ORIGIN } from '../database/openUserDatabase';
 import { createPhotoFileRepository } from '../database/photoFileRepository';
 import {
   createLostFarmPurgeStatements,
@@ -23,8 +24,9 @@ export async function purgeLocalData(context) {
   const { database, isScoring } = context;
   const lostFarmStatements = (await hasLostFarms(database)) ? createLostFarmPurgeStatements() : [];
   if (isScoring()) return;
-  await database.executeBatch([...createTombstonePurgeStatements(), ...lostFarmStatements], {
-    origin: 'sync',
-  });
+  await database.executeBatch(
+    [...createTombstonePurgeStatements(), ...lostFarmStatements],
+    SYNC_ORIGIN,
+  );
   await removePurgedFiles(context);
 }

@@ -1,4 +1,5 @@
 import { createCursorStatement, createPushStartStatement } from '../database/farmSyncStatements';
+import { SYNC_ORIGIN } from '../database/openUserDatabase';
 import { readPendingRows } from '../database/pushQueries';
 import { createPushResultStatements } from '../database/serverRowStatements';
 import { TABLES } from '../database/syncedTables';
@@ -27,7 +28,7 @@ async function sendRows({ api, batchSize, signal }, farmId, tables) {
 
 async function pushBatch(context, farm, units) {
   if (units.some((unit) => unit.type === 'farm')) {
-    await context.database.executeBatch([createPushStartStatement(farm.id)], { origin: 'sync' });
+    await context.database.executeBatch([createPushStartStatement(farm.id)], SYNC_ORIGIN);
   }
   const tables = await readPendingRows(context.database, units);
   if (Object.keys(tables).length === 0) return farm;
@@ -41,9 +42,10 @@ async function pushBatch(context, farm, units) {
   const statements = Object.entries(tables).flatMap(([name, rows]) =>
     createPushResultStatements(TABLES[name], rows, results[name]),
   );
-  await context.database.executeBatch([...statements, createCursorStatement(farm.id, cursor)], {
-    origin: 'sync',
-  });
+  await context.database.executeBatch(
+    [...statements, createCursorStatement(farm.id, cursor)],
+    SYNC_ORIGIN,
+  );
   return { ...farm, cursor, syncVersion };
 }
 

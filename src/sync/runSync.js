@@ -1,4 +1,5 @@
 import { createLostMembershipStatements } from '../database/farmSyncStatements';
+import { SYNC_ORIGIN } from '../database/openUserDatabase';
 import { listPendingUnits } from '../database/pushQueries';
 import { isConnectionFailure } from './isConnectionFailure';
 import { pullFarm } from './pullFarm';
@@ -14,9 +15,7 @@ async function syncFarm(context, farm, units) {
   } catch (error) {
     // A backup from before the user joined has no membership that the farm list could report.
     if (!(farm.isMissing && NO_ACCESS_CODES.includes(error.code))) throw error;
-    await context.database.executeBatch(createLostMembershipStatements(farm.id), {
-      origin: 'sync',
-    });
+    await context.database.executeBatch(createLostMembershipStatements(farm.id), SYNC_ORIGIN);
   }
 }
 

@@ -11,9 +11,9 @@ async function uploadFile({ api, platform: { files }, signal }, { photoId, local
   return api.uploadPhoto(photoId, path, { signal });
 }
 
-// A transfer that stalls or is cut off fails like one without a connection. If it used no attempt,
-// that photo would block the queue for good, with no warning.
-async function hasTransferFailed({ api, signal }, error) {
+// A stalled or interrupted transfer has the kind 'offline' too. It counts as an attempt if the
+// server is reachable, because otherwise that photo would block the queue indefinitely.
+async function shouldCountAttempt({ api, signal }, error) {
   if (error.kind !== 'offline') return !isConnectionFailure(error);
   return api.getHealth({ signal }).then(
     () => true,
@@ -34,7 +34,7 @@ export async function uploadPhotos(context, onPhotoFailed) {
       const { remoteKey } = await uploadFile(context, upload);
       await photoFileRepository.markUploaded(upload.photoId, remoteKey);
     } catch (error) {
-      if (!(await hasTransferFailed(context, error))) throw error;
+      if (!(await shouldCountAttempt(context, error))) throw error;
       const isFinal = upload.failureCount >= MAXIMUM_RETRY_COUNT;
       await photoFileRepository.recordFailure(upload.photoId, { isFinal });
       if (isFinal) onPhotoFailed();
