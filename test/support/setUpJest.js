@@ -1,5 +1,9 @@
 import { format } from 'node:util';
 import { runCleanups } from './cleanups';
+import { trackTimers } from './trackTimers';
+
+const clearTimers = trackTimers();
+afterAll(clearTimers);
 
 let consoleMessages = [];
 
