@@ -17,7 +17,7 @@ const ES_MODULE_PACKAGES = [
 const INTEGRATION_TESTS = [
   '<rootDir>/test/contract/',
   '<rootDir>/test/simulation/',
-  '<rootDir>/test/reportPdf',
+  '<rootDir>/test/reportPdf/',
 ];
 
 const sharedConfig = {
@@ -50,7 +50,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'integration',
-      testMatch: ['<rootDir>/test/{contract/**/,simulation/**/,reportPdf/**/,reportPdf}*.test.js'],
+      testMatch: ['<rootDir>/test/{contract,simulation,reportPdf}/**/*.test.js'],
     },
   ],
 };

@@ -2,17 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFarm } from '../support/factories';
 import { press, type } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-
-afterEach(() => jest.restoreAllMocks());
-
-// The app ignores a second advance within 300 ms, so the clock moves on before each pig.
-async function scoreNormalPigs(pigCount) {
-  const getTime = Date.now;
-  for (let pigNo = 1; pigNo <= pigCount; pigNo += 1) {
-    jest.spyOn(Date, 'now').mockImplementation(() => getTime() + pigNo * 1000);
-    await press('All normal, next');
-  }
-}
+import { pressAdvance } from '../support/renderScoring';
 
 test('Acceptance check 3: pigs scored in airplane mode reach a second device', async () => {
   const app = await renderApp({ seed: createFarm });
@@ -22,7 +12,7 @@ test('Acceptance check 3: pigs scored in airplane mode reach a second device', a
   await press('New session');
   await type('Batch ID', 'B-300');
   await press('Start scoring');
-  await scoreNormalPigs(3);
+  for (let count = 0; count < 3; count += 1) await pressAdvance('All normal, next');
   await press('Finish');
   await press('Back');
   await screen.findByRole('button', { name: 'Sync status: 4 waiting to sync' });

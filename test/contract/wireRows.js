@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const EARLIER = '2026-03-02T08:00:00.000Z';
-export const CREATED = '2026-03-02T09:00:00.000Z';
+const CREATED = '2026-03-02T09:00:00.000Z';
 export const LATER = '2026-03-02T10:00:00.000Z';
 
 const TABLES = ['Session', 'SessionConclusion', 'PigRecord', 'LiverScore', 'Photo'];

@@ -8,7 +8,7 @@ export const nativeBrowser = {
   open: jest.fn(async () => ({ type: 'cancel' })),
 };
 export const nativeHtmlToPdf = { convert: jest.fn() };
-export const nativeNetInfo = {
+const nativeNetInfo = {
   ...eventMethods,
   configure() {},
   getCurrentState: jest.fn(async () => ({ type: 'wifi', isConnected: true })),

@@ -1,6 +1,9 @@
 import { createHash } from 'node:crypto';
 
-/** Returns random choices that depend only on `seed` and on the number of earlier choices. */
+/**
+ * Returns random choices that depend only on `seed` and on the number of earlier choices. It hashes,
+ * because the simulation uses consecutive seeds, which the demo data's linear generator correlates.
+ */
 export function createRandom(seed) {
   let drawCount = 0;
 

@@ -7,5 +7,6 @@ beforeAll(async () => (server = await startSimulationServer()));
 afterAll(() => server.stop());
 
 test.each(SEEDS)('four phones end equal to the server and the model (seed %i)', async (seed) => {
+  // runSimulation rejects on any difference.
   await expect(runSimulation(server, seed)).resolves.toBeDefined();
 });

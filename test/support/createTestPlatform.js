@@ -10,10 +10,8 @@ import { createTestDatabases } from './testDatabases';
 import { createRecords, createTestOutputs } from './testOutputs';
 import { createTestProcess } from './testProcess';
 
-export const TEST_API_URL = 'https://api.pluckscore.example';
-export const TEST_JPEG = new Uint8Array(
-  readFileSync(join(__dirname, '../../assets/organs/lung.jpg')),
-);
+const TEST_API_URL = 'https://api.pluckscore.example';
+const TEST_JPEG = new Uint8Array(readFileSync(join(__dirname, '../../assets/organs/lung.jpg')));
 
 const ASYNC_FILE_METHODS = ['exists', 'makeDirectory', 'move', 'remove', 'openWriter'];
 

@@ -1,11 +1,12 @@
 import { DEFAULT_LUNG_METHOD, LOBE_CODES } from '../../src/domain/lungMethods';
 import { changeScore, ORGANS } from '../../src/domain/organs';
 import { createBlankPig } from '../../src/domain/pigs';
+import { getPhotoPath } from '../../src/sync/getPhotoPath';
 
 // Each `workspace` is the app's own, or the one that `openTestWorkspace` returns.
 
 /** `lobes` is null, an object by lobe code, or an array in the order of LOBE_CODES. */
-export function buildLungScore({ lobes = [], method = DEFAULT_LUNG_METHOD, ...fields } = {}) {
+function buildLungScore({ lobes = [], method = DEFAULT_LUNG_METHOD, ...fields } = {}) {
   const lobeValues =
     lobes &&
     Object.fromEntries(LOBE_CODES.map((code, index) => [code, lobes[code] ?? lobes[index] ?? 0]));
@@ -69,11 +70,8 @@ export async function addPhoto({ platform, photoDirectory, pigRepository }, pig,
   const { files } = platform;
   const id = platform.createUuid();
   const localUri = `${photoDirectory}/${id}.jpg`;
-  await files.makeDirectory(`${files.getDocumentsDirectory()}/${photoDirectory}`);
-  await files.move(
-    platform.controls.createTemporaryPhoto(),
-    `${files.getDocumentsDirectory()}/${localUri}`,
-  );
+  await files.makeDirectory(getPhotoPath(files, photoDirectory));
+  await files.move(platform.controls.createTemporaryPhoto(), getPhotoPath(files, localUri));
 
   const takenAt = new Date().toISOString();
   const photo = {

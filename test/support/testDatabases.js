@@ -1,7 +1,7 @@
 import initializeSqlJs from 'sql.js';
 import { executeBatch, queryRows } from '../../dev/standIns/sqlite';
 
-/** Jest's `legacy-sqlite` project sets SQLITE_ENGINE to run on SQLite 3.11, as old Android does. */
+/** Jest's `legacy-sqlite` project sets SQLITE_ENGINE to run on SQLite 3.11, older than Android 8's. */
 async function loadEngine() {
   return globalThis.SQLITE_ENGINE === 'legacy'
     ? require('sql.js-legacy/js/sql-memory-growth')

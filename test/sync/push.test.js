@@ -197,10 +197,9 @@ describe('failures', () => {
     }
     await owner.sync();
     server.dropRequest('pullChanges', { count: Infinity });
-    await member
-      .sync()
-      .catch(member.sync)
-      .catch(() => {});
+    // Each sync pushes one farm, and then fails on that farm's pull.
+    await expect(member.sync()).rejects.toMatchObject({ kind: 'offline' });
+    await expect(member.sync()).rejects.toMatchObject({ kind: 'offline' });
     expect(await member.countPending()).toBe(0);
   });
 

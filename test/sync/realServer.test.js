@@ -1,6 +1,8 @@
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
+import { addCleanup } from '../support/cleanups';
 import { addPhoto, createFarm, createPig, createPigs, createSession } from '../support/factories';
 import { startRealServer } from '../support/startRealServer';
+import { EXTREME_TIME_ZONES } from '../support/timeZone';
 import { backUpDatabase } from './databaseBackup';
 import { setNotes, syncInOrder } from './openDevice';
 import { connectToRealServer, inviteMember, registerAccount, signInAgain } from './realServerTeam';
@@ -24,17 +26,11 @@ function interceptPush({ api }, intercept) {
     .mockImplementationOnce((body) => intercept(() => pushChanges(body)));
 }
 
-test.each([
-  ['UTC−11', 'Pacific/Pago_Pago'],
-  ['UTC+14', 'Pacific/Kiritimati'],
-])('a server at %s leaves the session date unchanged', async (_, timeZone) => {
+test.each(EXTREME_TIME_ZONES)('a server in %s keeps the session date', async (timeZone) => {
   const server = await startRealServer({ env: { TZ: timeZone, PGTZ: timeZone } });
-  try {
-    const { member, sessionId } = await openRealTeam(server);
-    expect((await member.sessionRepository.getSession(sessionId)).date).toBe('2026-12-31');
-  } finally {
-    await server.stop();
-  }
+  addCleanup(server.stop);
+  const { member, sessionId } = await openRealTeam(server);
+  expect((await member.sessionRepository.getSession(sessionId)).date).toBe('2026-12-31');
 });
 
 describe('against the real server', () => {
@@ -85,11 +81,7 @@ describe('against the real server', () => {
       return pushChanges(body);
     });
     await syncInOrder(owner, member);
-    expect((await listPigs(member)).map(({ notes }) => notes.slice(0, 3))).toEqual([
-      'One',
-      'Two',
-      'Thr',
-    ]);
+    expect((await listPigs(member)).map(({ notes }) => notes)).toEqual(['One', 'Two', 'Three']);
   });
 
   test('an invalid row is reported and does not block the others', async () => {

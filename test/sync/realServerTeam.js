@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../src/api/createApiClient';
+import { TEST_PASSWORD } from '../fakeServer';
 import { createTestPlatform } from '../support/createTestPlatform';
 import { openDevice } from './openDevice';
-
-const PASSWORD = 'correct horse battery';
 
 const createPlatform = (server, fetch = globalThis.fetch) =>
   createTestPlatform({ fetch, apiUrl: server.url });
@@ -12,12 +11,17 @@ const createAnonymousApi = (server) => createApiClient({ platform: createPlatfor
 
 export function registerAccount(server) {
   const email = `${randomUUID()}@practice.example`;
-  const fields = { name: 'Test Vet', email, organisation: 'Test Practice', password: PASSWORD };
+  const fields = {
+    name: 'Test Vet',
+    email,
+    organisation: 'Test Practice',
+    password: TEST_PASSWORD,
+  };
   return createAnonymousApi(server).register(fields);
 }
 
 export async function signInAgain(server, account) {
-  const credentials = { email: account.user.email, password: PASSWORD };
+  const credentials = { email: account.user.email, password: TEST_PASSWORD };
   Object.assign(account, await createAnonymousApi(server).login(credentials));
 }
 
