@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
+    // Not flexShrink: Yoga zeroes the flexBasis of a sole child that grows and shrinks, so no wrap.
+    maxWidth: '100%',
     gap: spacing.sm,
     padding: INSET,
   },
