@@ -5,6 +5,8 @@ import { createStylesHook, radius, spacing } from '../styles';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3500;
+/** Clears a screen's footer and the tab bar. */
+const BOTTOM_OFFSET = 140;
 
 const ToastContext = createContext(null);
 
@@ -32,7 +34,7 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { bottom: insets.bottom + 140 }]}>
+        <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <View style={styles.toast}>
             <Text variant="label" color="background">
               {toast.message}

@@ -25,7 +25,9 @@ export function getTopic(image) {
 
 /** Returns the topics of `organ`, or only the one with `topicId` if that is not null. */
 export function listTopics(organ, topicId = null) {
-  return TOPICS.filter((topic) => topic.organ === organ && [null, topic.id].includes(topicId));
+  return TOPICS.filter(
+    (topic) => topic.organ === organ && (topicId === null || topic.id === topicId),
+  );
 }
 
 /** Returns the scale that all of `topics` share, or null. */

@@ -121,10 +121,11 @@ export function createResultText(t, formatters) {
       formatAmount(value, unit, countFractionDigits(value * UNITS[unit].scale)),
 
     formatTimeTick({ date, unit }) {
-      const formatYear = () => date.slice(0, 4);
-      const isJanuary = date.slice(5, 7) === '01';
-      const formatMonthOrYear = isJanuary ? formatYear : formatMonth;
-      return (unit === 'day' ? formatDayAndMonth : formatMonthOrYear)(date);
+      if (unit === 'day') {
+        return formatDayAndMonth(date);
+      }
+      const [year, month] = date.split('-');
+      return month === '01' ? year : formatMonth(date);
     },
   };
 }

@@ -2,9 +2,16 @@ import { BYTE_ORDER_MARK, createCsvFormatter, getSpreadsheetDialect, LINE_END } 
 import { SCORE_FIELDS } from './scoreFields';
 
 const COLUMN_NAMES = [
-  ...['farm', 'date', 'context', 'assessor', 'batchId', 'pigNo'],
+  'farm',
+  'date',
+  'context',
+  'assessor',
+  'batchId',
+  'pigNo',
   ...SCORE_FIELDS.map(({ organ, field }) => `${organ}_${field}`),
-  ...['pig_notes', 'sessionId', 'pigId'],
+  'pig_notes',
+  'sessionId',
+  'pigId',
 ];
 
 function listValues(session, pig) {
@@ -13,9 +20,16 @@ function listValues(session, pig) {
     pig.scores[organ] === null ? null : getValue(pig.scores[organ]),
   );
   return [
-    ...[farmName, date, context, authorName, batchId, pig.pigNo],
+    farmName,
+    date,
+    context,
+    authorName,
+    batchId,
+    pig.pigNo,
     ...scoreValues,
-    ...[pig.notes, session.id, pig.id],
+    pig.notes,
+    session.id,
+    pig.id,
   ];
 }
 

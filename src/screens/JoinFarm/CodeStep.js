@@ -51,7 +51,6 @@ export const CodeStep = observer(function CodeStep({ linkCode, onPreviewed }) {
       <CodeField
         {...form.getFieldProps('code')}
         label={t('farms.join.code')}
-
         hint={t('farms.join.codeHint')}
       />
     </ApiFormScreen>

@@ -50,8 +50,15 @@ function OrganTile({ organ, isSelected, isLocked, onPress }) {
 
 export function OrganSelector({ selectedOrgans, lockedOrgans, onChange }) {
   const styles = useStyles();
-  const toggleOrgan = (toggledOrgan) =>
-    onChange(ORGANS.filter((organ) => selectedOrgans.includes(organ) !== (organ === toggledOrgan)));
+
+  function toggleOrgan(toggledOrgan) {
+    const otherOrgans = selectedOrgans.filter((organ) => organ !== toggledOrgan);
+    const nextOrgans = selectedOrgans.includes(toggledOrgan)
+      ? otherOrgans
+      : [...otherOrgans, toggledOrgan];
+    onChange(ORGANS.filter((organ) => nextOrgans.includes(organ)));
+  }
+
   return (
     <View style={styles.row}>
       {ORGANS.map((organ) => (

@@ -6,6 +6,7 @@ import { LungDiagram } from '../../../components/LungDiagram';
 import { findNearestLobe } from '../../../domain/findNearestLobe';
 import { LOBE_CODES, LUNG_METHODS } from '../../../domain/lungMethods';
 import lungOutline from '../../../domain/lungOutline.json';
+import { radius } from '../../../styles';
 import { useScoring } from '../ScoringContext';
 import { useSelection } from '../useSelection';
 import { UNSCORED_MARK } from '../useLungTotalText';
@@ -99,5 +100,5 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
 
 const styles = StyleSheet.create({
   diagram: { pointerEvents: 'none' },
-  target: { position: 'absolute', borderRadius: 999 },
+  target: { position: 'absolute', borderRadius: radius.pill },
 });
