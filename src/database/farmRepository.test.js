@@ -1,5 +1,5 @@
 import { addPhoto, createFarm, createPig, createSession } from '../../test/support/factories';
-import { openDevice } from '../../test/sync/openDevice';
+import { openDevice } from '../../test/support/openDevice';
 import { TABLES } from './syncedTables';
 
 let device;

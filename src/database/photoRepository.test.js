@@ -1,5 +1,5 @@
 import { addPhoto, createPig, createPigs, createSession } from '../../test/support/factories';
-import { openDevice } from '../../test/sync/openDevice';
+import { openDevice } from '../../test/support/openDevice';
 
 let device;
 let repository;

@@ -1,5 +1,5 @@
 import { addPhoto, createPig, createPigs, createSession } from '../../test/support/factories';
-import { editPig, openDevice, setNotes, setScore } from '../../test/sync/openDevice';
+import { editPig, openDevice, setNotes, setScore } from '../../test/support/openDevice';
 
 let device;
 let repository;

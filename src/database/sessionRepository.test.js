@@ -1,5 +1,5 @@
 import { createFarm, createPig, createPigs, createSession } from '../../test/support/factories';
-import { openDevice, setScore } from '../../test/sync/openDevice';
+import { openDevice, setScore } from '../../test/support/openDevice';
 
 let device;
 let repository;

@@ -1,7 +1,7 @@
-import { createBatch } from '../../test/reportPdf/createBatch';
 import { exportText, parseCsv } from '../../test/support/exports';
 import { createFarm, createSession } from '../../test/support/factories';
 import { openTestWorkspace } from '../../test/support/openTestWorkspace';
+import { createRandomBatch } from '../../test/support/randomBatches';
 import { createMemberStatement } from '../database/farmRepository';
 import { loadReport } from './loadReport';
 
@@ -45,7 +45,7 @@ test('names a former member without contact details', async () => {
 });
 
 test('plots the 12 months up to the session', async () => {
-  const createDatedBatch = (date) => createBatch(workspace, { farmId, date, pigCount: 1 });
+  const createDatedBatch = (date) => createRandomBatch(workspace, { farmId, date, pigCount: 1 });
   await Promise.all(['2025-03-01', '2025-03-02', '2026-03-03'].map(createDatedBatch));
   const { sessionId } = await createDatedBatch('2026-03-02');
 
@@ -56,8 +56,8 @@ test('plots the 12 months up to the session', async () => {
 
 test('leaves another lung method out of every organ’s trend, as the dashboard does', async () => {
   const percentBatch = { lungMethod: 'LOBE_PERCENT', date: '2026-01-12' };
-  await createBatch(workspace, { farmId, pigCount: 1, ...percentBatch });
-  const { sessionId } = await createBatch(workspace, { farmId, pigCount: 1 });
+  await createRandomBatch(workspace, { farmId, pigCount: 1, ...percentBatch });
+  const { sessionId } = await createRandomBatch(workspace, { farmId, pigCount: 1 });
 
   const { sections } = await loadReport(workspace, sessionId);
 
@@ -67,8 +67,8 @@ test('leaves another lung method out of every organ’s trend, as the dashboard 
 });
 
 test('has the figures of the session summary', async () => {
-  await createBatch(workspace, { farmId, date: '2026-01-12', pigCount: 50, seed: 7 });
-  const { sessionId } = await createBatch(workspace, { farmId, pigCount: 60 });
+  await createRandomBatch(workspace, { farmId, date: '2026-01-12', pigCount: 50, seed: 7 });
+  const { sessionId } = await createRandomBatch(workspace, { farmId, pigCount: 60 });
   const session = await workspace.sessionRepository.getSession(sessionId);
 
   expect(await loadReport(workspace, sessionId)).toMatchObject(
@@ -77,7 +77,7 @@ test('has the figures of the session summary', async () => {
 });
 
 test('has key figures that can be recomputed from the export', async () => {
-  const { sessionId } = await createBatch(workspace, { farmId, pigCount: 120, seed: 11 });
+  const { sessionId } = await createRandomBatch(workspace, { farmId, pigCount: 120, seed: 11 });
   const rows = parseCsv(await exportText(workspace, { format: 'wideCsv' }));
   const expectMean = (getValue) =>
     expect.closeTo(rows.reduce((sum, row) => sum + Number(getValue(row)), 0) / rows.length, 10);

@@ -1,7 +1,7 @@
 import { createFakeServer } from '../../test/fakeServer';
 import { addCleanup } from '../../test/support/cleanups';
 import { addPhoto, createFarm, createPig, createSession } from '../../test/support/factories';
-import { connectDevice, openTeam } from '../../test/sync/openTeam';
+import { connectDevice, openTeam } from '../../test/support/openTeam';
 import { createI18n } from '../i18n/createI18n';
 import { FarmStore } from './FarmStore';
 import { createJsonStorage } from './jsonStorage';

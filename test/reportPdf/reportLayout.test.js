@@ -1,12 +1,12 @@
 import { addPhoto, createFarm } from '../support/factories';
 import { openTestWorkspace } from '../support/openTestWorkspace';
-import { addRandomPigs, createBatch } from './createBatch';
+import { addRandomPigs, createRandomBatch } from '../support/randomBatches';
 import { printReport } from './printReport';
 
 async function printBatch({ language, farmName = 'Oak Hill', prepare, ...batch }) {
   const workspace = await openTestWorkspace({ language });
   const farmId = await createFarm(workspace, { name: farmName });
-  const created = await createBatch(workspace, { farmId, pigCount: 12, ...batch });
+  const created = await createRandomBatch(workspace, { farmId, pigCount: 12, ...batch });
   await prepare?.(workspace, created);
   return printReport(workspace, created.sessionId);
 }

@@ -1,8 +1,8 @@
 import { removeUserDatabase } from '../../src/database/openUserDatabase';
 import { createFarm } from '../support/factories';
+import { syncInOrder } from '../support/openDevice';
+import { connectToRealServer, inviteMember, registerAccount } from '../support/realServerTeam';
 import { startRealServer } from '../support/startRealServer';
-import { syncInOrder } from '../sync/openDevice';
-import { connectToRealServer, inviteMember, registerAccount } from '../sync/realServerTeam';
 import { assertDevicesEqualServer, assertPigsEqualModel } from './assertions';
 import { createRandom } from './createRandom';
 import { Model } from './Model';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../fakeServer';
-import { connectDevice } from '../sync/openTeam';
 import { createFarm, createPig, createSession } from './factories';
 import { press } from './interactions';
+import { connectDevice } from './openTeam';
 import { renderApp } from './renderApp';
 
 /**

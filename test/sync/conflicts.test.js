@@ -1,7 +1,7 @@
 import { TABLES } from '../../src/database/syncedTables';
 import { createPig } from '../support/factories';
-import { setNotes, setScore, syncInOrder } from './openDevice';
-import { openTeam, runDuringSync } from './openTeam';
+import { setNotes, setScore, syncInOrder } from '../support/openDevice';
+import { openTeam, runDuringSync } from '../support/openTeam';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
 

@@ -1,6 +1,6 @@
 import { addPhoto, createPig, createSession } from '../support/factories';
-import { setScore, syncInOrder } from './openDevice';
-import { openTeam } from './openTeam';
+import { setScore, syncInOrder } from '../support/openDevice';
+import { openTeam } from '../support/openTeam';
 
 let server, owner, member, farmId, sessionId, pigId;
 beforeEach(async () => ({ server, owner, member, farmId, sessionId, pigId } = await openTeam()));

@@ -1,8 +1,8 @@
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addPhoto, createFarm, createPig, createSession } from '../support/factories';
+import { setNotes, setScore, syncInOrder } from '../support/openDevice';
+import { connectToRealServer, inviteMember, registerAccount } from '../support/realServerTeam';
 import { startRealServer } from '../support/startRealServer';
-import { setNotes, setScore, syncInOrder } from './openDevice';
-import { connectToRealServer, inviteMember, registerAccount } from './realServerTeam';
 
 const MINUTE_MS = 60_000;
 

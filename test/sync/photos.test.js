@@ -1,8 +1,8 @@
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { getPhotoPath } from '../../src/sync/getPhotoPath';
 import { addPhoto, createPig } from '../support/factories';
-import { editPig, syncInOrder } from './openDevice';
-import { openTeam } from './openTeam';
+import { editPig, syncInOrder } from '../support/openDevice';
+import { openTeam } from '../support/openTeam';
 
 let server, owner, member, sessionId, pigId, photo;
 beforeEach(async () => {

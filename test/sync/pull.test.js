@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPigs } from '../support/factories';
-import { setNotes, syncInOrder } from './openDevice';
+import { setNotes, syncInOrder } from '../support/openDevice';
 import {
   connectDevice,
   FOUR_ORGANS,
@@ -8,7 +8,7 @@ import {
   openUnsyncedSession,
   repeatPig,
   runDuringSync,
-} from './openTeam';
+} from '../support/openTeam';
 
 const HISTORY_PIG_COUNT = 600;
 

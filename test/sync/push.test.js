@@ -1,6 +1,6 @@
 import { ApiError } from '../../src/api/ApiError';
 import { createFarm, createPig, createPigs, createSession } from '../support/factories';
-import { setNotes, setScore } from './openDevice';
+import { setNotes, setScore } from '../support/openDevice';
 import {
   FOUR_ORGANS,
   listPushedTables,
@@ -8,7 +8,7 @@ import {
   openUnsyncedSession,
   repeatPig,
   runDuringSync,
-} from './openTeam';
+} from '../support/openTeam';
 
 const listRowCounts = (server) =>
   listPushedTables(server).map((tables) => Object.values(tables).flat().length);

@@ -4,8 +4,8 @@ import { createStatisticsRepository } from '../../src/database/statisticsReposit
 import { createTeamRepository } from '../../src/database/teamRepository';
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addPhoto, createPig } from '../support/factories';
-import { setNotes, setScore, syncInOrder } from './openDevice';
-import { openTeam } from './openTeam';
+import { setNotes, setScore, syncInOrder } from '../support/openDevice';
+import { openTeam } from '../support/openTeam';
 
 // Tables with a row per farm or per phone, and the names of subqueries, which hold pending rows only.
 const SMALL_SOURCES = /^(Farm|ServerState|pending|work|SUBQUERY|\(subquery|\d+|CONSTANT)\b/;

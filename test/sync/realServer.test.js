@@ -1,11 +1,16 @@
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addCleanup } from '../support/cleanups';
 import { addPhoto, createFarm, createPig, createPigs, createSession } from '../support/factories';
+import { setNotes, syncInOrder } from '../support/openDevice';
+import {
+  connectToRealServer,
+  inviteMember,
+  registerAccount,
+  signInAgain,
+} from '../support/realServerTeam';
 import { startRealServer } from '../support/startRealServer';
 import { EXTREME_TIME_ZONES } from '../support/timeZone';
 import { backUpDatabase } from './databaseBackup';
-import { setNotes, syncInOrder } from './openDevice';
-import { connectToRealServer, inviteMember, registerAccount, signInAgain } from './realServerTeam';
 
 async function openRealTeam(server) {
   const owner = await connectToRealServer(server, await registerAccount(server));

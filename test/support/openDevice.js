@@ -7,7 +7,7 @@ import { setPigScore } from '../../src/domain/pigs';
 import { BatchSize } from '../../src/sync/BatchSize';
 import { runSync } from '../../src/sync/runSync';
 import { uploadPhotos } from '../../src/sync/uploadPhotos';
-import { createTestPlatform } from '../support/createTestPlatform';
+import { createTestPlatform } from './createTestPlatform';
 
 const OFFLINE_ACCOUNT = { token: null, user: { id: 'user-1', name: 'Test Vet' } };
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../src/api/createApiClient';
 import { TEST_PASSWORD } from '../fakeServer';
-import { createTestPlatform } from '../support/createTestPlatform';
+import { createTestPlatform } from './createTestPlatform';
 import { openDevice } from './openDevice';
 
 const createPlatform = (server, fetch = globalThis.fetch) =>

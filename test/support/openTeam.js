@@ -1,6 +1,6 @@
 import { createFakeServer } from '../fakeServer';
-import { createTestPlatform } from '../support/createTestPlatform';
-import { createFarm, createPig, createSession } from '../support/factories';
+import { createTestPlatform } from './createTestPlatform';
+import { createFarm, createPig, createSession } from './factories';
 import { openDevice, syncInOrder } from './openDevice';
 
 export function connectDevice(server, account = server.addUser()) {

@@ -1,6 +1,6 @@
 import { generateScore } from '../../dev/demo/generateScore';
 import { createRandom } from '../../dev/demo/random';
-import { createPigs, createSession } from '../support/factories';
+import { createPigs, createSession } from './factories';
 
 const PREVALENCES = { pneumonia: 0.45, pleurisy: 0.2, ileitis: 0.2, heart: 0.08, milkSpots: 0.15 };
 
@@ -22,7 +22,7 @@ export async function addRandomPigs(workspace, sessionId, { pigCount, seed = 1, 
 }
 
 /** Creates a completed session with seeded findings. Resolves to `{ sessionId, pigs }`. */
-export async function createBatch(workspace, options) {
+export async function createRandomBatch(workspace, options) {
   const { pigCount, seed, prevalences, conclusion, ...fields } = options;
   const sessionId = await createSession(workspace, { status: 'completed', ...fields });
   const pigs = await addRandomPigs(workspace, sessionId, { pigCount, seed, prevalences });
