@@ -159,7 +159,9 @@ test('a failed download continues after the next successful sync', async () => {
   const store = await startStore();
   expect(store.status).toBe('failed');
   runInAction(() => (syncStore.lastSuccessAt = 1));
-  await expect(when(() => store.status === 'ready')).resolves.toBeUndefined();
+  await when(() => store.status === 'ready');
+
+  expect(await listFileNames()).toHaveLength(IMAGES.length);
 });
 
 test('a failed download is retried after a delay', async () => {
@@ -168,7 +170,9 @@ test('a failed download is retried after a delay', async () => {
   server.dropRequest('listReferenceImages');
   const store = await startStore();
   jest.advanceTimersByTime(RETRY_DELAY_MS);
-  await expect(when(() => store.status === 'ready')).resolves.toBeUndefined();
+  await when(() => store.status === 'ready');
+
+  expect(await listFileNames()).toHaveLength(IMAGES.length);
 });
 
 test('stop aborts a download that the server never answers', async () => {

@@ -80,12 +80,17 @@ test('"Select none" leaves every photo out of the PDF', async () => {
   expect(await waitForHtml(app)).not.toContain('<img');
 });
 
-test('selects no more than 12 photos, and says so', async () => {
+test('puts no more than 12 photos in the PDF', async () => {
   const app = await openReport({ pigCount: 13 });
 
   await press('Share');
 
   expect(listCaptions(await waitForHtml(app))).toHaveLength(12);
+});
+
+test('names the photo limit when the session has more photos', async () => {
+  await openReport({ pigCount: 13 });
+
   expect(screen.getByText('12 of 13 in the PDF · at most 12')).toBeOnTheScreen();
 });
 

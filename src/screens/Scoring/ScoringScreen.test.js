@@ -13,9 +13,13 @@ test('only the organs of the session have tabs', async () => {
   expect(screen.getByRole('tab', { name: 'Heart', selected: true })).toBeOnTheScreen();
 });
 
-test('the advance button reads "Rest normal, next" once something is scored', async () => {
+test('the advance button reads "All normal, next" on an untouched pig', async () => {
   await renderScoring();
   expect(screen.getByRole('button', { name: 'All normal, next' })).toBeOnTheScreen();
+});
+
+test('the advance button reads "Rest normal, next" once something is scored', async () => {
+  await renderScoring();
   await press('Pleurisy: 2', 'radio');
   expect(screen.getByRole('button', { name: 'Rest normal, next' })).toBeOnTheScreen();
 });
@@ -91,9 +95,13 @@ test('an app killed after leaving Scoring reopens on Home', async () => {
   expect(await screen.findByRole('button', { name: 'New session' })).toBeOnTheScreen();
 });
 
-test('the screen stays awake during scoring only', async () => {
+test('the screen stays awake during scoring', async () => {
   const app = await renderScoring();
   expect(app.platform.records.isKeptAwake).toBe(true);
+});
+
+test('leaving Scoring lets the screen sleep', async () => {
+  const app = await renderScoring();
   await press('Back');
   expect(app.platform.records.isKeptAwake).toBe(false);
 });

@@ -85,10 +85,15 @@ test('a session without lungs has no lobe rows', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(4);
 });
 
-test('a short screen puts the other organs on a second page', async () => {
+test('a short screen leaves the other organs off the lung page', async () => {
   await renderLine();
   setGridHeight(440);
   expect(screen.queryByRole('checkbox', { name: 'Abscess' })).toBeNull();
+});
+
+test('a short screen has the other organs on a second page', async () => {
+  await renderLine();
+  setGridHeight(440);
   await press('Other organs', 'tab');
   expect(screen.getByRole('checkbox', { name: 'Abscess' })).toBeOnTheScreen();
 });
