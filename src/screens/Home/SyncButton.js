@@ -9,33 +9,22 @@ import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../navigation/routes';
 import { FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { SYNC_APPEARANCES } from '../shared/syncAppearances';
 
 function describeSync(t, { status, pendingCount }, isOnline) {
   const waitingLabel = pendingCount > 0 ? t('home.sync.waiting', { count: pendingCount }) : null;
   if (status === 'failed') {
-    return {
-      icon: 'cloud-alert-outline',
-      tone: 'danger',
-      label: waitingLabel ?? t('home.sync.failed'),
-    };
+    return { ...SYNC_APPEARANCES.failed, label: waitingLabel ?? t('home.sync.failed') };
   }
   if (status === 'syncing') {
-    return {
-      icon: 'cloud-sync-outline',
-      tone: 'primary',
-      label: waitingLabel ?? t('home.sync.syncing'),
-    };
+    return { ...SYNC_APPEARANCES.syncing, label: waitingLabel ?? t('home.sync.syncing') };
   }
   if (status === 'waiting') {
-    return {
-      icon: isOnline ? 'cloud-upload-outline' : 'cloud-off-outline',
-      tone: 'warning',
-      label: waitingLabel,
-    };
+    return { ...SYNC_APPEARANCES[isOnline ? 'waiting' : 'offlineWaiting'], label: waitingLabel };
   }
   return isOnline
-    ? { icon: 'cloud-check-outline', tone: 'primary', label: t('home.sync.synced') }
-    : { icon: 'cloud-off-outline', tone: 'neutral', label: t('home.sync.offline') };
+    ? { ...SYNC_APPEARANCES.synced, label: t('home.sync.synced') }
+    : { ...SYNC_APPEARANCES.offline, label: t('home.sync.offline') };
 }
 
 export const SyncButton = observer(function SyncButton() {

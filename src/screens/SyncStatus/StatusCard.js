@@ -11,17 +11,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { radius, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-
-const APPEARANCES = {
-  synced: { icon: 'cloud-check-outline', tone: 'primary' },
-  syncing: { icon: 'cloud-sync-outline', tone: 'primary' },
-  waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
-  offline: { icon: 'cloud-off-outline', tone: 'neutral' },
-  offlineWaiting: { icon: 'cloud-off-outline', tone: 'warning' },
-  signedOut: { icon: 'cloud-lock-outline', tone: 'warning' },
-  failed: { icon: 'cloud-alert-outline', tone: 'danger' },
-  problems: { icon: 'cloud-alert-outline', tone: 'danger' },
-};
+import { SYNC_APPEARANCES } from '../shared/syncAppearances';
 
 function getStateName({ syncStore, connectivityStore, isAuthorized }) {
   const { status, lastError, hasProblems, pendingCount } = syncStore;
@@ -42,7 +32,7 @@ export const StatusCard = observer(function StatusCard() {
   const { lastError, lastSuccessAt } = workspace.syncStore;
   const stateName = getStateName(workspace);
   const title = t(`sync.state.${stateName}.title`);
-  const { icon, tone } = APPEARANCES[stateName];
+  const { icon, tone } = SYNC_APPEARANCES[stateName];
   const isServerUnreachable = workspace.connectivityStore.isOnline && lastError?.kind === 'offline';
   useAnnouncement(title);
 
