@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CaptionedTile } from '../../components/CaptionedTile';
 import { screenContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { LOBE_CODES } from '../../domain/lungMethods';
 import { getTopic } from '../../domain/referenceTopics';
 import { useReferenceText } from '../../i18n/referenceText';
-import { createStylesHook, radius, sizes, spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import { ReferenceImage } from '../shared/ReferenceImage';
 
 /** In dp at the default text size. In a narrower window, two columns break the labels' words. */
@@ -34,27 +33,19 @@ function createRows(sections, columnCount) {
 }
 
 function ImageTile({ image, method, onPress }) {
-  const styles = useStyles();
   const { getLabel, formatScore } = useReferenceText(method);
   const lines = [getLabel(image), formatScore(image)];
   const isScoreFirst = image.organ !== 'heart' && getTopic(image).scale !== null;
   const [title, subtitle] = isScoreFirst ? lines.reverse() : lines;
   return (
-    <Touchable aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
+    <CaptionedTile title={title} subtitle={subtitle} onPress={onPress} style={styles.tile}>
       <ReferenceImage image={image} style={styles.image} />
-      <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {subtitle}
-        </Text>
-      </View>
-    </Touchable>
+    </CaptionedTile>
   );
 }
 
 function ImageRow({ row: { section, isFirst, cells }, method, onOpenImage }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { id, images } = section;
   return (
     <>
@@ -91,18 +82,10 @@ export function ImageGrid({ sections, method, onOpenImage, ...listProps }) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   heading: { marginVertical: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
   cell: { flex: 1 },
-  tile: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  },
+  tile: { flexGrow: 1 },
   image: { aspectRatio: 1 },
-  texts: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-}));
+});

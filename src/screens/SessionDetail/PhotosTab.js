@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
+import { FlatList, StyleSheet } from 'react-native';
+import { CaptionedTile } from '../../components/CaptionedTile';
 import { EmptyState } from '../../components/EmptyState';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { isSessionEditable } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
@@ -17,24 +15,15 @@ const COLUMN_GAP = spacing.md;
 function PhotoTile({ photo, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pigName = t('domain.pig', { pigNo: photo.pigNo });
-  const organName = t(`domain.organ.${photo.organ}`);
   return (
-    <Touchable
-      aria-label={`${pigName}, ${organName}`}
+    <CaptionedTile
+      title={t('domain.pig', { pigNo: photo.pigNo })}
+      subtitle={t(`domain.organ.${photo.organ}`)}
       onPress={() => navigation.navigate(ROUTES.PhotoViewer, { photoId: photo.id, isReadOnly })}
       style={styles.tile}
     >
-      <Card isPadded={false}>
-        <PhotoImage photo={photo} style={styles.image} />
-        <View style={styles.caption}>
-          <Text variant="label">{pigName}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {organName}
-          </Text>
-        </View>
-      </Card>
-    </Touchable>
+      <PhotoImage photo={photo} style={styles.image} />
+    </CaptionedTile>
   );
 }
 
@@ -68,5 +57,4 @@ const styles = StyleSheet.create({
   row: { marginHorizontal: -COLUMN_GAP / 2 },
   tile: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: COLUMN_GAP / 2 },
   image: { width: '100%', aspectRatio: 4 / 3 },
-  caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });
