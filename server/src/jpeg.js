@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { ApiError } from './errors.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const MAX_PIXEL_COUNT = 50_000_000;
+const MAXIMUM_PIXEL_COUNT = 50_000_000;
 
 function rejectUnreadableImage(cause) {
   throw new ApiError('invalid_photo', { cause });
@@ -17,6 +17,6 @@ export async function sanitizeJpeg(content) {
   // sharp's default also fails on decoder warnings, which intact camera files can raise.
   const image = sharp(content, { failOn: 'truncated', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(rejectUnreadableImage);
-  if (width * height > MAX_PIXEL_COUNT) throw new ApiError('photo_too_many_pixels');
+  if (width * height > MAXIMUM_PIXEL_COUNT) throw new ApiError('photo_too_many_pixels');
   return image.autoOrient().jpeg({ quality: 90 }).toBuffer().catch(rejectUnreadableImage);
 }

@@ -1,4 +1,4 @@
-// The SQL must run on SQLite 3.9, the system version of Android 7. Synced tables and columns have
+// The SQL must run on SQLite 3.18, the system version of Android 8. Synced tables and columns have
 // the names of the wire format. There are no foreign keys, because a pull can deliver a child
 // before its parent: reads join from the parent and filter `deleted = 0` at every level.
 

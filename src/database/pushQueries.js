@@ -51,7 +51,7 @@ export async function listPendingUnits(database) {
   return Object.keys(UNIT_TYPES).flatMap((type) => units.filter((unit) => unit.type === type));
 }
 
-// The unary plus keeps SQLite from walking the partial indexes in place of the listed ids.
+// The unary plus stops SQLite from scanning a partial index instead of looking up `ids`.
 function createRowQueries({ table, deleted, childTables, parentColumn }, ids) {
   const condition = `parent.id IN (${createPlaceholders(ids.length)}) AND +parent.deleted = ${deleted}`;
   return [

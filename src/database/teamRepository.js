@@ -20,7 +20,7 @@ export function createTeamRepository({ database }) {
   const hasRows = async (sql, parameters) => (await database.queryRows(sql, parameters)).length > 0;
 
   return {
-    /** Whether no request has carried the farm to the server. */
+    /** Whether no push of the farm has started. */
     isLocalOnly: (farmId) => hasRows(SELECT_LOCAL_ONLY_FARM, [farmId]),
 
     /** Whether the farm's own fields, or the deletion of one of its sessions, are pending. */

@@ -17,7 +17,7 @@ import { writeTable } from '../sync/tableWriter.js';
 import { lockFarmAsMember } from './farmAccess.js';
 import { removeObsoleteFiles } from './maintenanceService.js';
 
-const MAX_ROW_COUNT = 2500;
+const MAXIMUM_ROW_COUNT = 2500;
 
 /** Resolves to false if a concurrent push created the farm first. */
 async function createFarm(client, farmRow) {
@@ -121,7 +121,7 @@ async function applyPush(client, userId, { farmId, tables, rowCount }) {
 /** Writes one farm's rows in one transaction, stamped with one new sync version. */
 export async function pushChanges(dependencies, userId, { farmId, tables }) {
   const rowCount = Object.values(tables).reduce((sum, rows) => sum + rows.length, 0);
-  if (rowCount > MAX_ROW_COUNT) throw new ApiError('too_many_rows');
+  if (rowCount > MAXIMUM_ROW_COUNT) throw new ApiError('too_many_rows');
 
   const { response, hasDeletedPhotos } = await runInTransaction(dependencies.pool, (client) =>
     applyPush(client, userId, { farmId, tables, rowCount }),

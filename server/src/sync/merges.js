@@ -3,7 +3,7 @@ import { listMerges, movePhotos } from '../repositories/mergeRepository.js';
 import { listRows, upsertRows } from '../repositories/syncedRowRepository.js';
 import { PHOTO, PIG_RECORD, SCORE_TABLES } from './tables.js';
 
-const { maxLength: MAX_NOTES_LENGTH } = openApiDocument.components.schemas.Notes;
+const { maxLength: MAXIMUM_NOTES_LENGTH } = openApiDocument.components.schemas.Notes;
 
 const addMillisecond = (timestamp) => new Date(Date.parse(timestamp) + 1).toISOString();
 
@@ -23,7 +23,7 @@ function mergeNotes(survivor, { notes }) {
   const joinedNotes = survivor.notes ? `${survivor.notes}\n${notes}` : notes;
   return {
     ...survivor,
-    notes: [...joinedNotes].slice(0, MAX_NOTES_LENGTH).join(''),
+    notes: [...joinedNotes].slice(0, MAXIMUM_NOTES_LENGTH).join(''),
     updatedAt: addMillisecond(survivor.updatedAt),
   };
 }

@@ -3,7 +3,7 @@ import { cleanTextFields, isPlainObject } from '../text.js';
 import { shouldReplaceRow } from './conflictResolution.js';
 import { FARM, SESSION } from './tables.js';
 
-const MAX_CLOCK_LEAD_MS = 60_000;
+const MAXIMUM_CLOCK_LEAD_MS = 60_000;
 
 function getDeclaredFarmId(table, row, pushedFarmId) {
   if (table === FARM) return row.id;
@@ -13,7 +13,7 @@ function getDeclaredFarmId(table, row, pushedFarmId) {
 function createRowChecker(table, { farmId, serverTime }) {
   const isValidRow = getSchemaValidator(table.name);
   const isValidTombstone = getSchemaValidator(table.tombstoneSchema);
-  const latestTimestamp = new Date(serverTime.getTime() + MAX_CLOCK_LEAD_MS).toISOString();
+  const latestTimestamp = new Date(serverTime.getTime() + MAXIMUM_CLOCK_LEAD_MS).toISOString();
 
   return function findRejectionCode(row) {
     if (!(row?.deleted === true ? isValidTombstone(row) : isValidRow(row))) return 'invalid_row';
