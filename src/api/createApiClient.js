@@ -1,5 +1,4 @@
 import { gzipSync, strToU8 } from 'fflate';
-
 import { createTransport } from './createTransport';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */

@@ -1,6 +1,5 @@
 import createClient from 'openapi-fetch';
 import queryString from 'query-string';
-
 import { ApiError } from './ApiError';
 import { classifyDownloadFailure, classifyFailure } from './classifyFailure';
 import { runWithTimeout } from './runWithTimeout';

@@ -1,9 +1,8 @@
 import { action, computed, makeObservable, observable, observableRef, reaction } from 'mobx';
-
 import { createApiClient } from '../api/createApiClient';
+import { AccountStore } from './AccountStore';
 import { createSerialQueue } from './createSerialQueue';
 import { Credentials } from './Credentials';
-import { AccountStore } from './AccountStore';
 
 const UNKNOWN_OUTCOME_KINDS = ['offline', 'timeout', 'server'];
 const NO_USER = { credentials: null, workspace: null, accountStore: null };

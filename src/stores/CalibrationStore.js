@@ -1,5 +1,4 @@
 import { action, makeObservable, observableRef } from 'mobx';
-
 import { createQuestions, summarizeAnswers } from '../domain/calibration';
 
 const RESULTS_KEY = 'calibrationResults';

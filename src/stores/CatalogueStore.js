@@ -1,5 +1,4 @@
 import { action, computed, makeObservable, observable, observableRef, reaction } from 'mobx';
-
 import { findThumbnail } from '../domain/referenceImages';
 import { getTopic, sortImages } from '../domain/referenceTopics';
 import { createCatalogueFiles } from '../sync/catalogueFiles';

@@ -1,8 +1,8 @@
 import { actionBound, makeObservable, observableRef, runInAction } from 'mobx';
 import { listUnscoredOrgans } from '../domain/pigs';
 import { OpenPig } from './scoring/OpenPig';
-import { PigEditor } from './scoring/PigEditor';
 import { PigCursor } from './scoring/PigCursor';
+import { PigEditor } from './scoring/PigEditor';
 import { PigWriter } from './scoring/PigWriter';
 import { watchExternalChanges } from './scoring/watchExternalChanges';
 

@@ -1,6 +1,6 @@
 import { computed, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
-import { createSyncStatusRepository } from '../database/syncStatusRepository';
 import { createPhotoFileRepository } from '../database/photoFileRepository';
+import { createSyncStatusRepository } from '../database/syncStatusRepository';
 import { createPhotoDownloader } from '../sync/createPhotoDownloader';
 import { removePurgedFiles } from '../sync/purgeLocalData';
 import { Scheduler } from '../sync/Scheduler';

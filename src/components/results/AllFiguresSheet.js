@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../Card';
-import { ChangeBadge } from './ChangeBadge';
-import { DistributionChart } from '../charts/DistributionChart';
-import { RowGroup } from '../RowGroup';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { LUNG_METHODS } from '../../domain/lungMethods';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
+import { Card } from '../Card';
+import { DistributionChart } from '../charts/DistributionChart';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { ChangeBadge } from './ChangeBadge';
 
 const CHART_HEIGHT = 120;
 

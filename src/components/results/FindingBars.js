@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IntervalBar } from '../charts/IntervalBar';
-import { Divider } from '../Divider';
-import { Text } from '../Text';
 import { getIntervalAxisLimit } from '../../domain/chartGeometry';
 import { LOBE_CODES } from '../../domain/lungMethods';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
+import { IntervalBar } from '../charts/IntervalBar';
+import { Divider } from '../Divider';
+import { Text } from '../Text';
 
 const BAR_WIDTH_PERCENT = 50;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Explainable } from './Explainable';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { getMaximumScore, MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Explainable } from './Explainable';
 
 function KeyFigure({ term, name, result, details }) {
   const { describeMetric, formatValue } = useResultText();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DistributionChart } from '../charts/DistributionChart';
-import { LobeMap } from '../charts/LobeMap';
-import { Text } from '../Text';
 import { MAIN_FIGURES } from '../../domain/metrics';
 import { useResultText } from '../../i18n/resultText';
 import { spacing } from '../../styles';
+import { DistributionChart } from '../charts/DistributionChart';
+import { LobeMap } from '../charts/LobeMap';
+import { Text } from '../Text';
 
 const LUNG_CHART_HEIGHT = 160;
 const CHART_HEIGHT = 104;

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
+import { createPeriod } from '../../domain/periods';
 import { buildTrend, resolveTrendFilters } from '../../domain/trend';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
@@ -12,7 +13,6 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { CompareCard } from './CompareCard';
 import { DashboardFilters } from './DashboardFilters';
 import { loadDashboard } from './loadDashboard';
-import { createPeriod } from '../../domain/periods';
 import { TrendCard } from './TrendCard';
 
 function NoSessionsState({ onStart }) {

@@ -8,8 +8,8 @@ import { useFormatters } from '../../i18n/formatters';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { DeletePhotoDialog } from './DeletePhotoDialog';
-import { ZoomablePhoto } from './ZoomablePhoto';
 import { UploadBanner } from './UploadBanner';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({ navigation, route }) {
   const { photoId, isReadOnly } = route.params;

@@ -8,8 +8,8 @@ import { LOBE_CODES, LUNG_METHODS } from '../../../domain/lungMethods';
 import lungOutline from '../../../domain/lungOutline.json';
 import { radius } from '../../../styles';
 import { useScoring } from '../ScoringContext';
-import { useSelection } from '../useSelection';
 import { UNSCORED_MARK } from '../useLungTotalText';
+import { useSelection } from '../useSelection';
 
 // Without a floor, 1% of a lobe would have the colour of a normal one.
 const MINIMUM_LESION_SEVERITY = 0.15;
