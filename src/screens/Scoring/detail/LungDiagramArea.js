@@ -37,7 +37,8 @@ export const LungDiagramArea = observer(function LungDiagramArea() {
     <View style={styles.area}>
       <View style={styles.column} onLayout={fitDiagram}>
         <View style={styles.diagramLayer}>
-          <View>
+          {/* Without a width, Yoga takes the marks' percentages from the whole area. */}
+          <View style={{ width: diagramHeight * LUNG_ASPECT_RATIO }}>
             <LobeSelector height={diagramHeight} />
             <View aria-hidden style={styles.sideMarks}>
               <Text {...sideProps}>{t('domain.side.left')}</Text>

@@ -7,6 +7,7 @@ import { useScoring } from '../ScoringContext';
 
 const FIGURE_PATTERN = /\d/;
 const LONG_WORD_LENGTH = 9;
+const WIDE_CELL_RATIO = 1.4;
 
 /** The target fills its cell; the gap between buttons is drawn inside it. */
 export const LineButton = memo(function LineButton({ button, isActive, disabled }) {
@@ -46,7 +47,8 @@ export const LineButton = memo(function LineButton({ button, isActive, disabled 
 
 const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, minWidth: sizes.touchTarget, padding: 2 },
-  wideCell: { flex: 1.4 },
+  // Yoga shares only the width above minWidth, so minWidth needs the same ratio as flex.
+  wideCell: { flex: WIDE_CELL_RATIO, minWidth: sizes.touchTarget * WIDE_CELL_RATIO },
   face: {
     flex: 1,
     alignItems: 'center',
