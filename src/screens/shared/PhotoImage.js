@@ -18,7 +18,13 @@ function Placeholder({ status }) {
   const [hasCaption, setHasCaption] = useState(false);
 
   if (status === 'loading') {
-    return <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
+    return (
+      <ActivityIndicator
+        color={colors.primary}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
+    );
   }
   const label = t(`photos.unavailable.${status}.title`);
   return (
