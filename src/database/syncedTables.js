@@ -121,9 +121,12 @@ export function decodeFields(table, row) {
 }
 
 export function toWireRow(table, row) {
+  // Only the tombstone of a merged pig has mergedIntoId.
+  const { mergedIntoId, ...fieldValues } = decodeFields(table, row);
   return {
     [table.key]: row[table.key],
-    ...decodeFields(table, row),
+    ...fieldValues,
+    ...(mergedIntoId && { mergedIntoId }),
     updatedAt: new Date(row.updatedAt).toISOString(),
     deleted: row.deleted === 1,
   };
