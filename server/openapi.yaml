@@ -817,6 +817,12 @@ components:
         status: { type: string, enum: [draft, completed] }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
         deleted: { type: boolean }
+      if:
+        properties: { organs: { contains: { const: lung } } }
+      then:
+        required: [lungMethod]
+        properties:
+          lungMethod: { $ref: '#/components/schemas/LungMethod' }
     SessionConclusion:
       type: object
       required: [sessionId, text, updatedAt, deleted]

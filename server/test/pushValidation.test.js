@@ -52,6 +52,7 @@ const INVALID_ROWS = [
   ['year 0', 'PigRecord', buildPig(session, { updatedAt: '0000-01-01T00:00:00.000Z' })],
   ['a leap second', 'PigRecord', buildPig(session, { updatedAt: '2016-12-31T23:59:60.500Z' })],
   ['February 30', 'Session', buildSession(farm, owner, { date: '2025-02-30' })],
+  ['lungs without a method', 'Session', buildSession(farm, owner, { lungMethod: null })],
   ['no organ', 'Session', buildSession(farm, owner, { organs: [] })],
   ['a batch id of only NUL', 'Session', buildSession(farm, owner, { batchId: '\0' })],
   ['a long conclusion', 'SessionConclusion', buildConclusion(session, { text: TOO_LONG_TEXT })],
