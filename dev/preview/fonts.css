@@ -4,14 +4,17 @@
 }
 @font-face {
   font-family: Inter-Medium;
+  font-weight: 500;
   src: url('../../assets/fonts/Inter-Medium.ttf');
 }
 @font-face {
   font-family: Inter-SemiBold;
+  font-weight: 600;
   src: url('../../assets/fonts/Inter-SemiBold.ttf');
 }
 @font-face {
   font-family: Inter-Bold;
+  font-weight: 700;
   src: url('../../assets/fonts/Inter-Bold.ttf');
 }
 @font-face {

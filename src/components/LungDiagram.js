@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { LOBE_CODES } from '../domain/lungMethods';
 import lungOutline from '../domain/lungOutline.json';
-import { fonts, getSeverityColors, useTheme } from '../styles';
+import { fonts, fontWeights, getSeverityColors, useTheme } from '../styles';
 
 export const LUNG_ASPECT_RATIO = lungOutline.width / lungOutline.height;
 
@@ -28,6 +28,7 @@ const Lobe = memo(function Lobe({ lobeCode, severity, label, labelSize, gapColor
           y={labelY + labelSize * 0.36}
           fill={text}
           fontFamily={fonts.bold}
+          fontWeight={fontWeights[fonts.bold]}
           fontSize={labelSize}
           textAnchor="middle"
         >

@@ -5,6 +5,14 @@ export const fonts = {
   bold: 'Inter-Bold',
 };
 
+/** SVG text needs the weight too: on iOS its default weight replaces any Inter face with the regular. */
+export const fontWeights = {
+  [fonts.regular]: '400',
+  [fonts.medium]: '500',
+  [fonts.semiBold]: '600',
+  [fonts.bold]: '700',
+};
+
 const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const typography = {

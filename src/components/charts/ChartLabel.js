@@ -1,5 +1,5 @@
 import { Text as SvgText } from 'react-native-svg';
-import { typography, useTheme } from '../../styles';
+import { fontWeights, typography, useTheme } from '../../styles';
 
 /** Text inside a chart. `variant` is a key of `typography`, and `color` a role of the theme. */
 export function ChartLabel({ variant = 'caption', color = 'textSecondary', ...textProps }) {
@@ -11,6 +11,7 @@ export function ChartLabel({ variant = 'caption', color = 'textSecondary', ...te
       {...textProps}
       fill={colors[color]}
       fontFamily={fontFamily}
+      fontWeight={fontWeights[fontFamily]}
       fontSize={fontSize}
     />
   );
