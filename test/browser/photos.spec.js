@@ -1,4 +1,4 @@
-import { startSession } from '../../dev/automation/scoringSteps';
+import { startSession, takePhoto } from '../../dev/automation/scoringSteps';
 import { expect, test } from './support/fixtures';
 
 test('a photo taken offline survives a restart and reaches a second device', async ({
@@ -9,9 +9,7 @@ test('a photo taken offline survives a restart and reaches a second device', asy
   const phone = await openDevice({ user });
   await phone.setAirplaneMode(true);
   await startSession(phone, { batchId: 'B-1' });
-  await phone.tap('Photo');
-  await phone.tap('Take photo');
-  await phone.tap('Use photo');
+  await takePhoto(phone);
   await phone.getControl('View photo').waitFor();
   await phone.waitUntilIdle();
   await phone.restart();

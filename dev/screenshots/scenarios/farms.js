@@ -1,10 +1,10 @@
+import { refuseWith } from '../networkFaults';
+
 const INVITES_URL = /\/farms\/[^/]+\/invites$/;
 const INVITED_EMAIL = 'herdsperson@pluckscore.example';
 const LONG_NAME = 'Agrargenossenschaft Oberes Mühlenbachtal, Schweinemastanlage Nord';
 
 const openFarms = (device) => device.tap('common.tabs.Farms');
-const refuseWith = (status, code) => (route) =>
-  route.fulfill({ status, json: { code, message: code } });
 
 async function openFarm(device, name) {
   await openFarms(device);

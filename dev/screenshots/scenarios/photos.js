@@ -1,7 +1,5 @@
-import { startSession } from '../../automation/scoringSteps';
-
-const UPLOAD_ATTEMPT_COUNT = 6;
-const PHOTO_REQUESTS = '**/api/photos/*';
+import { startSession, takePhoto } from '../../automation/scoringSteps';
+import { exhaustUploadAttempts, PHOTO_URL, refuseWith } from '../networkFaults';
 
 async function openCamera(device) {
   await startSession(device);
@@ -9,10 +7,9 @@ async function openCamera(device) {
   await device.getControl('photos.takePhoto').waitFor();
 }
 
-async function takePhoto(device) {
-  await openCamera(device);
-  await device.tap('photos.takePhoto');
-  await device.tap('photos.usePhoto');
+async function startSessionWithPhoto(device) {
+  await startSession(device);
+  await takePhoto(device);
   await device.getControl('scoring.viewPhoto').waitFor();
 }
 
@@ -45,7 +42,7 @@ export const scenarios = {
   },
   async pending(device, { capture }) {
     await device.setAirplaneMode(true);
-    await takePhoto(device);
+    await startSessionWithPhoto(device);
     await capture('thumbnail');
     await device.tap('scoring.viewPhoto');
     await capture('viewer');
@@ -54,16 +51,9 @@ export const scenarios = {
   'upload-failed': {
     account: 'copy',
     async run(device, { page, capture }) {
-      await page.route(PHOTO_REQUESTS, (route) =>
-        route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Failed' } }),
-      );
-      await takePhoto(device);
-      // Each reconnect starts an attempt without waiting for the backoff.
-      for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT; attempt += 1) {
-        await device.setAirplaneMode(true);
-        await device.setAirplaneMode(false);
-        await device.waitUntilIdle();
-      }
+      await page.route(PHOTO_URL, refuseWith(500, 'internal_error'));
+      await startSessionWithPhoto(device);
+      await exhaustUploadAttempts(device);
       await capture('thumbnail');
       await device.tap('scoring.viewPhoto');
       await device.getText('photos.uploadFailedMessage').waitFor();

@@ -4,9 +4,9 @@ import { DEMO_FARMS } from '../../demo/demoFarms';
 import { generateSessionRows } from '../../demo/generateSessionRows';
 import { planSessions } from '../../demo/planSessions';
 import { createRandom } from '../../demo/random';
+import { exhaustUploadAttempts, PHOTO_URL, refuseWith, revokeFarmAccess } from '../networkFaults';
 
 const RANDOM_SEED = 5;
-const UPLOAD_ATTEMPT_COUNT = 6;
 const SESSIONS_PER_PUSH = 10;
 const [DEMO_FARM] = DEMO_FARMS;
 
@@ -57,12 +57,6 @@ function addMergeableDuplicate({ PigRecord: [firstPig, secondPig], ...tables }) 
   }
 }
 
-async function revokeFarmAccess(route) {
-  const json = await (await route.fetch()).json();
-  const farms = json.farms.map(({ id }) => ({ id, accessStatus: 'not_member' }));
-  await route.fulfill({ json: { ...json, farms } });
-}
-
 const openDashboard = (device) => device.tap('common.tabs.Dashboard');
 
 async function openLatestSession(device, farmName, context) {
@@ -77,15 +71,6 @@ async function openCompletedSession(device) {
   await openDashboard(device);
   await device.tap('results.trend.earlier');
   await device.tap('results.trend.open', { batchId: 'B-2409' });
-}
-
-/** Each reconnection starts a sync, and with it one more attempt. */
-async function exhaustUploadAttempts(device) {
-  for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT; attempt += 1) {
-    await device.setAirplaneMode(true);
-    await device.setAirplaneMode(false);
-    await device.waitUntilIdle();
-  }
 }
 
 const openPigs = (device) => device.tap(/^(Pigs|Cerdos|Schweine) \(/);
@@ -147,10 +132,8 @@ export const scenarios = {
       await device.tap('home.continueAtPig', { pigNo: DRAFT.pigCount + 1 });
       await advancePig(device);
       await device.tap('common.back');
-      await page.route(/\/sync\/pull\?table=Farm$/, revokeFarmAccess);
-      await page.route('**/sync/push', (route) =>
-        route.fulfill({ status: 403, json: { code: 'not_member', message: 'Not a member' } }),
-      );
+      await revokeFarmAccess(page);
+      await page.route('**/sync/push', refuseWith(403, 'not_member'));
       await device.setAirplaneMode(false);
       await device.getText('home.noAccess').waitFor();
       await capture('home');
@@ -170,7 +153,7 @@ export const scenarios = {
   'detail-failed-photo': {
     account: 'new',
     async run(device, { page, capture }) {
-      await page.route('**/api/photos/*', (route) => route.fulfill({ status: 500 }));
+      await page.route(PHOTO_URL, refuseWith(500, 'internal_error'));
       await startSession(device);
       await takePhoto(device);
       await device.tap('scoring.finish');

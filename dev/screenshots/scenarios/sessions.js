@@ -1,11 +1,7 @@
 import { advancePig } from '../../automation/scoringSteps';
+import { reconnectDevice } from '../networkFaults';
 
 const PULL_REQUESTS = '**/api/sync/pull*';
-
-async function reconnect(device) {
-  await device.setAirplaneMode(true);
-  await device.setAirplaneMode(false);
-}
 
 export const scenarios = {
   async home(device, { capture }) {
@@ -17,14 +13,14 @@ export const scenarios = {
   },
   async homeFailed(device, { page }) {
     await page.route(PULL_REQUESTS, (route) => route.fulfill({ status: 503 }));
-    await reconnect(device);
+    await reconnectDevice(device);
     await device.getText('home.sync.failed').waitFor();
   },
   async homeSyncing(device, { page }) {
     // The request is never answered, so the device never becomes idle.
     await page.route(PULL_REQUESTS, () => {});
     await device.disableIdleWait();
-    await reconnect(device);
+    await reconnectDevice(device);
     await device.getText('home.sync.syncing').waitFor();
   },
   async recovery(device, { page }) {

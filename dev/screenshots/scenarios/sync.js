@@ -1,25 +1,14 @@
-import { startSession } from '../../automation/scoringSteps';
-
-const FARM_LIST_URL = /\/sync\/pull\?table=Farm$/;
-const UPLOAD_ATTEMPT_COUNT = 6;
+import { startSession, takePhoto } from '../../automation/scoringSteps';
+import {
+  changeResponse,
+  FARM_LIST_URL,
+  PHOTO_URL,
+  refuseWith,
+  revokeFarmAccess,
+  UPLOAD_ATTEMPT_COUNT,
+} from '../networkFaults';
 
 const openSyncStatus = (device) => device.tap('home.sync.label', { status: '' });
-
-const refuseWith = (status, code) => (route) =>
-  route.fulfill({ status, json: { code, message: code } });
-
-function changeResponse(changeBody) {
-  return async (route) => {
-    const json = await (await route.fetch()).json();
-    await route.fulfill({ json: changeBody(json) });
-  };
-}
-
-async function takePhoto(device) {
-  await device.tap('scoring.photo');
-  await device.tap('photos.takePhoto');
-  await device.tap('photos.usePhoto');
-}
 
 /** Scores one pig with two photos in airplane mode, then opens Sync status. */
 async function scoreOffline(device) {
@@ -88,7 +77,7 @@ export const scenarios = {
     isFullHeight: true,
     async run(device, { page }) {
       await scoreOffline(device);
-      await page.route('**/api/photos/*', refuseWith(500, 'internal_error'));
+      await page.route(PHOTO_URL, refuseWith(500, 'internal_error'));
       await device.setAirplaneMode(false);
       for (let attempt = 0; attempt < UPLOAD_ATTEMPT_COUNT; attempt += 1) {
         await device.waitUntilIdle();
@@ -103,14 +92,10 @@ export const scenarios = {
     isFullHeight: true,
     async run(device, { page, capture }) {
       await scoreOffline(device);
-      await page.route('**/api/photos/*', (route) => route.abort());
+      await page.route(PHOTO_URL, (route) => route.abort());
       await device.setAirplaneMode(false);
       await device.waitUntilIdle();
-      const loseFarms = (list) => ({
-        ...list,
-        farms: list.farms.map(({ id }) => ({ id, accessStatus: 'not_member' })),
-      });
-      await page.route(FARM_LIST_URL, changeResponse(loseFarms));
+      await revokeFarmAccess(page);
       await device.tap('sync.syncNow');
       await device.getControl('sync.lostFarm.export').waitFor();
       await capture('work');
