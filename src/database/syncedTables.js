@@ -1,37 +1,36 @@
 import { LOBE_CODES } from '../domain/lungMethods';
 
-// A field type maps a wire field to its columns: `encode` returns the column values.
-const scalar = (name) => ({
-  columns: [name],
+// A field type maps a wire field to its columns: `encode` returns the column values. Without
+// `columns`, the field has one column of its own name.
+const SCALAR = {
   encode: (value) => [value ?? null],
-  decode: (row) => row[name],
-});
+  decode: (row, name) => row[name],
+};
 
-const boolean = (name) => ({
-  columns: [name],
+const BOOLEAN = {
   encode: (value) => [value ? 1 : 0],
-  decode: (row) => row[name] === 1,
-});
+  decode: (row, name) => row[name] === 1,
+};
 
-const list = (name) => ({
-  columns: [name],
+const LIST = {
   encode: (values) => [values.join(',')],
-  decode: (row) => row[name].split(','),
-});
+  decode: (row, name) => row[name].split(','),
+};
 
-const lobes = () => ({
+const LOBES = {
   columns: LOBE_CODES,
   encode: (value) => LOBE_CODES.map((lobeCode) => value?.[lobeCode] ?? null),
   decode: (row) =>
     row[LOBE_CODES[0]] === null
       ? null
       : Object.fromEntries(LOBE_CODES.map((lobeCode) => [lobeCode, row[lobeCode]])),
-});
+};
 
 function defineTable(name, key, fieldTypes) {
-  const fields = Object.entries(fieldTypes).map(([fieldName, createField]) => ({
+  const fields = Object.entries(fieldTypes).map(([fieldName, fieldType]) => ({
     name: fieldName,
-    ...createField(fieldName),
+    columns: [fieldName],
+    ...fieldType,
   }));
   return { name, key, fields, columns: fields.flatMap((field) => field.columns) };
 }
@@ -39,54 +38,54 @@ function defineTable(name, key, fieldTypes) {
 /** Every synced table also has `updatedAt` and `deleted`, and the local `isPending` and `rejectionCode`. */
 export const TABLES = {
   Farm: defineTable('Farm', 'id', {
-    ownerId: scalar,
-    name: scalar,
-    location: scalar,
-    notes: scalar,
+    ownerId: SCALAR,
+    name: SCALAR,
+    location: SCALAR,
+    notes: SCALAR,
   }),
   Session: defineTable('Session', 'id', {
-    farmId: scalar,
-    authorId: scalar,
-    batchId: scalar,
-    context: scalar,
-    date: scalar,
-    organs: list,
-    lungMethod: scalar,
-    status: scalar,
+    farmId: SCALAR,
+    authorId: SCALAR,
+    batchId: SCALAR,
+    context: SCALAR,
+    date: SCALAR,
+    organs: LIST,
+    lungMethod: SCALAR,
+    status: SCALAR,
   }),
-  SessionConclusion: defineTable('SessionConclusion', 'sessionId', { text: scalar }),
+  SessionConclusion: defineTable('SessionConclusion', 'sessionId', { text: SCALAR }),
   PigRecord: defineTable('PigRecord', 'id', {
-    sessionId: scalar,
-    pigNo: scalar,
-    notes: scalar,
-    mergedIntoId: scalar,
+    sessionId: SCALAR,
+    pigNo: SCALAR,
+    notes: SCALAR,
+    mergedIntoId: SCALAR,
   }),
   LungScore: defineTable('LungScore', 'pigId', {
-    method: scalar,
-    lobes,
-    pleurisy: scalar,
-    scar: boolean,
-    total: scalar,
-    percentAffected: scalar,
+    method: SCALAR,
+    lobes: LOBES,
+    pleurisy: SCALAR,
+    scar: BOOLEAN,
+    total: SCALAR,
+    percentAffected: SCALAR,
   }),
-  IntestineScore: defineTable('IntestineScore', 'pigId', { ileitisGrade: scalar, segment: scalar }),
+  IntestineScore: defineTable('IntestineScore', 'pigId', { ileitisGrade: SCALAR, segment: SCALAR }),
   HeartScore: defineTable('HeartScore', 'pigId', {
-    pericarditis: boolean,
-    myocarditis: boolean,
-    other: boolean,
-    otherNote: scalar,
-    severity: scalar,
+    pericarditis: BOOLEAN,
+    myocarditis: BOOLEAN,
+    other: BOOLEAN,
+    otherNote: SCALAR,
+    severity: SCALAR,
   }),
   LiverScore: defineTable('LiverScore', 'pigId', {
-    milkSpotBand: scalar,
-    discoloration: boolean,
-    abscess: boolean,
+    milkSpotBand: SCALAR,
+    discoloration: BOOLEAN,
+    abscess: BOOLEAN,
   }),
   Photo: defineTable('Photo', 'id', {
-    pigId: scalar,
-    organ: scalar,
-    remoteKey: scalar,
-    takenAt: scalar,
+    pigId: SCALAR,
+    organ: SCALAR,
+    remoteKey: SCALAR,
+    takenAt: SCALAR,
   }),
 };
 
@@ -115,7 +114,7 @@ export function encodeFields(table, fieldValues) {
 export function decodeFields(table, row) {
   const fieldValues = {};
   for (const field of table.fields) {
-    fieldValues[field.name] = field.decode(row);
+    fieldValues[field.name] = field.decode(row, field.name);
   }
   return fieldValues;
 }
