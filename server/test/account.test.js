@@ -17,8 +17,7 @@ test('a profile change keeps the fields that it omits', async () => {
 test('a profile change cannot set the password hash', async () => {
   const client = await server.registerUser();
   await client.patch('/account', { passwordHash: 'x' }).expect(200);
-  const credentials = { email: client.email, password: PASSWORD };
-  assert.equal((await server.anonymous.post('/auth/login', credentials)).status, 200);
+  assert.equal((await server.sendLogin(client.email)).status, 200);
 });
 
 test('an unchanged address needs no password', async () => {

@@ -2,15 +2,11 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { queryRow } from '../src/database.js';
 import { assertError } from './support/apiClient.js';
-import { buildRegistration, createEmail, PASSWORD } from './support/factories.js';
+import { buildRegistration, createEmail } from './support/factories.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 after(() => server.stop());
-
-function sendLogin(email, password = PASSWORD) {
-  return server.anonymous.post('/auth/login', { email, password });
-}
 
 function sendRegistration(overrides) {
   return server.anonymous.post('/auth/register', buildRegistration(overrides));
@@ -73,20 +69,20 @@ test('a token is stored as its SHA-256 hash', async () => {
 
 test('sign-in ignores case and spaces in the address', async () => {
   const { id, email } = await server.registerUser();
-  const { body } = await sendLogin(` ${email.toUpperCase()} `).expect(200);
+  const { body } = await server.sendLogin(` ${email.toUpperCase()} `).expect(200);
   assert.equal(body.user.id, id);
 });
 
 test('sign-in accepts either Unicode form of an accented password', async () => {
   const { email } = await server.registerUser({ password: 'contraseña'.normalize('NFC') });
-  assert.equal((await sendLogin(email, 'contraseña'.normalize('NFD'))).status, 200);
+  assert.equal((await server.sendLogin(email, 'contraseña'.normalize('NFD'))).status, 200);
 });
 
 test('a wrong password and an unknown address get the same answer', async () => {
   const { email } = await server.registerUser();
-  const wrongPassword = await sendLogin(email, 'wrong password');
+  const wrongPassword = await server.sendLogin(email, 'wrong password');
   assertError(wrongPassword, 401, 'invalid_credentials');
-  assert.deepEqual((await sendLogin(createEmail())).body, wrongPassword.body);
+  assert.deepEqual((await server.sendLogin(createEmail())).body, wrongPassword.body);
 });
 
 test('sign-out revokes the token', async () => {
@@ -97,7 +93,7 @@ test('sign-out revokes the token', async () => {
 
 test("sign-out keeps the token of the user's other phone", async () => {
   const user = await server.registerUser();
-  const otherPhone = server.createClient((await sendLogin(user.email)).body);
+  const otherPhone = server.createClient((await server.sendLogin(user.email)).body);
   await user.post('/auth/logout').expect(204);
   assert.equal((await otherPhone.get('/account')).status, 200);
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { rotateEpoch } from '../src/services/epochService.js';
 import { eraseFarm } from '../src/services/farmService.js';
 import { assertError } from './support/apiClient.js';
-import { createEmail, createJpeg, PASSWORD } from './support/factories.js';
+import { createEmail, createJpeg } from './support/factories.js';
 import {
   addMember,
   createFarmWithPig,
@@ -22,7 +22,7 @@ const server = await startTestServer();
 after(() => server.stop());
 
 async function signInAgain({ email }) {
-  const { body } = await server.anonymous.post('/auth/login', { email, password: PASSWORD });
+  const { body } = await server.sendLogin(email);
   return server.createClient(body);
 }
 

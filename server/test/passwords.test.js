@@ -9,10 +9,6 @@ after(() => server.stop());
 
 const NEW_PASSWORD = 'another long password';
 
-function sendLogin({ email }, password) {
-  return server.anonymous.post('/auth/login', { email, password });
-}
-
 function sendPasswordChange(user, currentPassword = PASSWORD) {
   return user.put('/account/password', { currentPassword, newPassword: NEW_PASSWORD });
 }
@@ -42,13 +38,13 @@ function ageResetCode(user, minuteCount) {
 test('a changed password replaces the old one', async () => {
   const user = await server.registerUser();
   await sendPasswordChange(user).expect(204);
-  assert.equal((await sendLogin(user, NEW_PASSWORD)).status, 200);
-  assert.equal((await sendLogin(user, PASSWORD)).status, 401);
+  assert.equal((await server.sendLogin(user.email, NEW_PASSWORD)).status, 200);
+  assert.equal((await server.sendLogin(user.email, PASSWORD)).status, 401);
 });
 
 test('a password change signs out every phone except the caller', async () => {
   const user = await server.registerUser();
-  const otherPhone = server.createClient((await sendLogin(user, PASSWORD)).body);
+  const otherPhone = server.createClient((await server.sendLogin(user.email, PASSWORD)).body);
   await sendPasswordChange(user).expect(204);
   assert.equal((await otherPhone.get('/account')).status, 401);
   assert.equal((await user.get('/account')).status, 200);
@@ -82,7 +78,7 @@ test('a reset for an unknown address succeeds and sends nothing', async () => {
 test('a reset code sets the new password', async () => {
   const user = await server.registerUser();
   await sendConfirmation(await requestResetCode(user)).expect(200);
-  assert.equal((await sendLogin(user, NEW_PASSWORD)).status, 200);
+  assert.equal((await server.sendLogin(user.email, NEW_PASSWORD)).status, 200);
 });
 
 test('a reset replaces all tokens by a new one', async () => {

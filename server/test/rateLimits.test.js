@@ -14,10 +14,6 @@ beforeEach(() => server.pool.query('DELETE FROM rate_limits'));
 
 const { owner, farm } = await createOwnedFarm(server);
 
-function sendLogin(email = createEmail()) {
-  return server.anonymous.post('/auth/login', { email, password: PASSWORD });
-}
-
 async function exhaustLimit(limit, sendRequest) {
   for (let index = 0; index < limit; index += 1) {
     assert.notEqual((await sendRequest(index)).status, 429);
@@ -25,7 +21,7 @@ async function exhaustLimit(limit, sendRequest) {
 }
 
 for (const [action, sendRequest] of Object.entries({
-  'sign-in': () => sendLogin(),
+  'sign-in': () => server.sendLogin(createEmail()),
   registration: () => server.anonymous.post('/auth/register', buildRegistration()),
   'a reset request': () => server.anonymous.post('/auth/password-reset', { email: createEmail() }),
   'reset code entry': () =>
@@ -44,26 +40,31 @@ for (const [action, sendRequest] of Object.entries({
 test('sign-in to one account is limited across network addresses and spellings', async () => {
   const email = createEmail();
   await exhaustLimit(EMAIL_LIMIT, (index) =>
-    sendLogin(email).set('X-Forwarded-For', `192.0.2.${index}`),
+    server.sendLogin(email).set('X-Forwarded-For', `192.0.2.${index}`),
   );
-  assertError(await sendLogin(` ${email.toUpperCase()}`), 429, 'rate_limited');
+  assertError(await server.sendLogin(` ${email.toUpperCase()}`), 429, 'rate_limited');
 });
 
 test('a limited network address does not affect another behind the same proxy', async () => {
-  await exhaustLimit(ADDRESS_LIMIT, () => sendLogin().set('X-Forwarded-For', '192.0.2.1'));
-  assert.equal((await sendLogin().set('X-Forwarded-For', '192.0.2.2')).status, 401);
+  await exhaustLimit(ADDRESS_LIMIT, () =>
+    server.sendLogin(createEmail()).set('X-Forwarded-For', '192.0.2.1'),
+  );
+  assert.equal(
+    (await server.sendLogin(createEmail()).set('X-Forwarded-For', '192.0.2.2')).status,
+    401,
+  );
 });
 
 test('a refusal says when to retry', async () => {
-  await exhaustLimit(EMAIL_LIMIT, () => sendLogin(owner.email));
-  const retrySeconds = Number((await sendLogin(owner.email)).headers['retry-after']);
+  await exhaustLimit(EMAIL_LIMIT, () => server.sendLogin(owner.email));
+  const retrySeconds = Number((await server.sendLogin(owner.email)).headers['retry-after']);
   assert.ok(retrySeconds > 0 && retrySeconds <= 15 * 60);
 });
 
 test('a limit ends with its window', async () => {
-  await exhaustLimit(EMAIL_LIMIT, () => sendLogin(owner.email));
+  await exhaustLimit(EMAIL_LIMIT, () => server.sendLogin(owner.email));
   await server.pool.query(`UPDATE rate_limits SET expires_at = expires_at - interval '15 minutes'`);
-  assert.equal((await sendLogin(owner.email)).status, 200);
+  assert.equal((await server.sendLogin(owner.email)).status, 200);
 });
 
 test('sync is not rate-limited', async () => {

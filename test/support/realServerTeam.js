@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../src/api/createApiClient';
 import { TEST_PASSWORD } from '../fakeServer';
 import { createTestPlatform } from './createTestPlatform';
+import { createFarm, createSession } from './factories';
 import { openDevice } from './openDevice';
 
 const createPlatform = (server, fetch = globalThis.fetch) =>
@@ -33,4 +34,16 @@ export async function inviteMember(server, { owner, member, farmId }) {
   const { email } = member.account.user;
   await owner.api.createInvite(farmId, email);
   await member.api.acceptInvite(server.mailbox.findLatestMessage(email).code);
+}
+
+/** Returns an owner and a member who both hold one synced farm and an empty session. */
+export async function openRealTeam(server, sessionFields) {
+  const owner = await connectToRealServer(server, await registerAccount(server));
+  const member = await connectToRealServer(server, await registerAccount(server));
+  const farmId = await createFarm(owner);
+  const sessionId = await createSession(owner, { farmId, ...sessionFields });
+  await owner.sync();
+  await inviteMember(server, { owner, member, farmId });
+  await member.sync();
+  return { owner, member, farmId, sessionId };
 }

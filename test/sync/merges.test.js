@@ -1,7 +1,7 @@
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
-import { addPhoto, createFarm, createPig, createSession } from '../support/factories';
+import { addPhoto, createPig } from '../support/factories';
 import { setNotes, setScore, syncInOrder } from '../support/openDevice';
-import { connectToRealServer, inviteMember, registerAccount } from '../support/realServerTeam';
+import { openRealTeam } from '../support/realServerTeam';
 import { startRealServer } from '../support/startRealServer';
 
 const MINUTE_MS = 60_000;
@@ -12,13 +12,7 @@ afterAll(() => server.stop());
 
 // The owner scored the lungs of pig 5 and the member its intestine, whose record the merge removes.
 beforeEach(async () => {
-  owner = await connectToRealServer(server, await registerAccount(server));
-  member = await connectToRealServer(server, await registerAccount(server));
-  const farmId = await createFarm(owner);
-  sessionId = await createSession(owner, { farmId });
-  await owner.sync();
-  await inviteMember(server, { owner, member, farmId });
-  await member.sync();
+  ({ owner, member, sessionId } = await openRealTeam(server));
   [survivorId, mergedId] = [owner, member].map(({ platform }) => platform.createUuid()).sort();
   const [lung, intestine] = [{ pleurisy: 2 }, { ileitisGrade: 1 }];
   await createPig(owner, { id: survivorId, sessionId, pigNo: 5, scores: { lung } });
@@ -26,7 +20,7 @@ beforeEach(async () => {
   await syncInOrder(owner, member, owner);
 });
 
-const merge = (device) => device.pigRepository.mergeDuplicates(sessionId);
+const mergePigs = (device) => device.pigRepository.mergeDuplicates(sessionId);
 const correctIleitis = (device, pigId, ileitisGrade) =>
   setScore(device, pigId, 'intestine', { ileitisGrade });
 
@@ -45,7 +39,7 @@ describe.each([
 ])('an unseen edit that reaches the server %s the merge', (_, syncBoth) => {
   async function mergeLaterAndSync() {
     advanceClock(owner);
-    await merge(owner);
+    await mergePigs(owner);
     await syncBoth();
   }
 
@@ -78,14 +72,14 @@ describe.each([
 
   test('survives when both phones merge', async () => {
     await correctIleitis(member, mergedId, 3);
-    await merge(member);
+    await mergePigs(member);
     await mergeLaterAndSync();
     await expectOnePig({ scores: { intestine: { ileitisGrade: 3 } } });
   });
 
   test('loses to a later correction of the merged pig', async () => {
     await correctIleitis(member, mergedId, 3);
-    await merge(owner);
+    await mergePigs(owner);
     advanceClock(owner);
     await correctIleitis(owner, survivorId, 2);
     await syncBoth();
@@ -94,7 +88,7 @@ describe.each([
 });
 
 test('an edit made while the merge is being pulled arrives', async () => {
-  await merge(owner);
+  await mergePigs(owner);
   await owner.sync();
   const { pullChanges } = member.api;
   jest.spyOn(member.api, 'pullChanges').mockImplementationOnce(async (...request) => {
@@ -111,7 +105,7 @@ describe('an organ that both pigs had', () => {
   test('keeps the merged pig’s score if the survivor’s was cleared and purged', async () => {
     await setScore(owner, survivorId, 'intestine', null);
     await owner.sync();
-    await merge(owner);
+    await mergePigs(owner);
     await syncInOrder(owner, member);
     await expectOnePig({ scores: { intestine: { ileitisGrade: 1 } } });
   });
@@ -122,14 +116,14 @@ describe('an organ that both pigs had', () => {
     await setNotes(member, mergedId, 'Rescored');
     await syncInOrder(member, owner);
     await setScore(owner, mergedId, 'intestine', null);
-    await merge(owner);
+    await mergePigs(owner);
     await syncInOrder(owner, member);
     await expectOnePig({ scores: { intestine: { ileitisGrade: 2 } } });
   });
 });
 
 test('a score that is cleared after the merge stays cleared', async () => {
-  await merge(owner);
+  await mergePigs(owner);
   advanceClock(owner);
   await setScore(owner, survivorId, 'intestine', null);
   await syncInOrder(owner, member);
@@ -139,14 +133,14 @@ test('a score that is cleared after the merge stays cleared', async () => {
 test('a note that the merge has joined is not added twice', async () => {
   await setNotes(member, mergedId, 'Bloody content');
   await syncInOrder(member, owner);
-  await merge(owner);
+  await mergePigs(owner);
   await syncInOrder(owner, member);
   await expectOnePig({ notes: 'Bloody content' });
 });
 
 test('both phones purge the merged record', async () => {
   await correctIleitis(member, mergedId, 3);
-  await merge(owner);
+  await mergePigs(owner);
   await syncInOrder(owner, member, owner);
   expect([await owner.countRows('PigRecord'), await member.countRows('PigRecord')]).toEqual([1, 1]);
 });

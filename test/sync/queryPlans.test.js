@@ -1,6 +1,4 @@
-import { createExportRepository } from '../../src/database/exportRepository';
 import { createPhotoFileRepository } from '../../src/database/photoFileRepository';
-import { createStatisticsRepository } from '../../src/database/statisticsRepository';
 import { createTeamRepository } from '../../src/database/teamRepository';
 import { createPhotoDownloader } from '../../src/sync/createPhotoDownloader';
 import { addPhoto, createPig } from '../support/factories';
@@ -29,14 +27,14 @@ function isTableScan(step) {
 
 async function readEverything(device, { farmId, sessionId, pigId }) {
   const { farmRepository, sessionRepository, pigRepository, photoRepository } = device;
-  const statisticsRepository = createStatisticsRepository(device);
+  const { statisticsRepository, exportRepository } = device;
   const session = await sessionRepository.getSession(sessionId);
   await Promise.all([
     statisticsRepository.getSessionResults(session),
     statisticsRepository.getSessionResults({ ...session, id: 'no-pigs', organs: ['heart'] }),
     statisticsRepository.listHeadlines([session]),
     statisticsRepository.listMetricEntries([session], 'ileitis'),
-    createExportRepository(device).forEachPigPage(sessionId, () => {}),
+    exportRepository.forEachPigPage(sessionId, () => {}),
     farmRepository.listFarms(),
     farmRepository.getFarm(farmId),
     farmRepository.listMembers(farmId),

@@ -5,23 +5,12 @@ import { setNotes, syncInOrder } from '../support/openDevice';
 import {
   connectToRealServer,
   inviteMember,
-  registerAccount,
+  openRealTeam,
   signInAgain,
 } from '../support/realServerTeam';
 import { startRealServer } from '../support/startRealServer';
 import { EXTREME_TIME_ZONES } from '../support/timeZone';
 import { backUpDatabase } from './databaseBackup';
-
-async function openRealTeam(server) {
-  const owner = await connectToRealServer(server, await registerAccount(server));
-  const member = await connectToRealServer(server, await registerAccount(server));
-  const farmId = await createFarm(owner);
-  const sessionId = await createSession(owner, { farmId, date: '2026-12-31' });
-  await owner.sync();
-  await inviteMember(server, { owner, member, farmId });
-  await member.sync();
-  return { owner, member, farmId, sessionId };
-}
 
 /** Replaces the device's next push. `send()` delivers it. */
 function interceptPush({ api }, intercept) {
@@ -34,7 +23,7 @@ function interceptPush({ api }, intercept) {
 test.each(EXTREME_TIME_ZONES)('a server in %s keeps the session date', async (timeZone) => {
   const server = await startRealServer({ env: { TZ: timeZone, PGTZ: timeZone } });
   addCleanup(server.stop);
-  const { member, sessionId } = await openRealTeam(server);
+  const { member, sessionId } = await openRealTeam(server, { date: '2026-12-31' });
   expect((await member.sessionRepository.getSession(sessionId)).date).toBe('2026-12-31');
 });
 

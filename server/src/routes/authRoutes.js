@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { selectLanguage } from '../mail/messages.js';
-import { limitByNetworkAddress, limitByEmail } from '../middleware/rateLimiting.js';
+import { limitByEmail, limitByNetworkAddress } from '../middleware/rateLimiting.js';
 import { registerUser, signIn, signOut } from '../services/authService.js';
 import { confirmPasswordReset, requestPasswordReset } from '../services/passwordService.js';
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { selectLanguage } from '../mail/messages.js';
-import { limitByNetworkAddress, limitByEmail, limitByUser } from '../middleware/rateLimiting.js';
+import { limitByEmail, limitByNetworkAddress, limitByUser } from '../middleware/rateLimiting.js';
 import {
   acceptInvite,
   createInvite,

@@ -8,7 +8,7 @@ import { closeDependencies, createDependencies } from '../../src/dependencies.js
 import { createLogger } from '../../src/logger.js';
 import { createApiClient } from './apiClient.js';
 import { createTestDatabase, runMigrations } from './database.js';
-import { buildRegistration } from './factories.js';
+import { buildRegistration, PASSWORD } from './factories.js';
 import { startMailbox } from './mailbox.js';
 
 /** Starts the app on its own database, storage directory and mailbox. */
@@ -41,6 +41,7 @@ export async function startTestServer(environmentOverrides = {}) {
     logLines,
     anonymous,
     createClient: (authentication) => createApiClient(url, authentication),
+    sendLogin: (email, password = PASSWORD) => anonymous.post('/auth/login', { email, password }),
 
     async registerUser(overrides) {
       const registration = buildRegistration(overrides);
