@@ -8,13 +8,18 @@ import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
 function NativePicker({ label, options, value, onChange, ...pickerProps }) {
+  // Android also reports a tap on the selected option.
+  function selectOption(_, index) {
+    if (options[index].value !== value) onChange(options[index].value);
+  }
+
   return (
     <Picker
       {...pickerProps}
       accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
-      onValueChange={(_, index) => onChange(options[index].value)}
+      onValueChange={selectOption}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={option.value} />
@@ -31,7 +36,7 @@ function WheelPicker({ label, options, value, disabled, onChange, style, childre
 
   function confirmValue() {
     setWheel(null);
-    onChange(wheel.value);
+    if (wheel.value !== value) onChange(wheel.value);
   }
 
   return (
