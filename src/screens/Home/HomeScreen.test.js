@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServer } from '../../../test/fakeServer';
 import { createFarm, createPigs, createSession } from '../../../test/support/factories';
 import { press } from '../../../test/support/interactions';
 import { renderApp } from '../../../test/support/renderApp';
@@ -41,6 +42,13 @@ test('the draft card names the pig where scoring stopped', async () => {
 test('offline, the sync button counts the waiting records', async () => {
   await renderApp({ isAirplaneMode: true, seed: seedCompletedBatch });
   expect(await screen.findByText('4 waiting to sync')).toBeOnTheScreen();
+});
+
+test('behind a captive portal, the sync button says that the phone is offline', async () => {
+  const server = createFakeServer();
+  server.startCaptivePortal({ status: 200 });
+  await renderApp({ server });
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
 test('the first launch follows the language of the phone', async () => {

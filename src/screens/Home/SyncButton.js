@@ -9,30 +9,27 @@ import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../navigation/routes';
 import { FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SYNC_APPEARANCES } from '../shared/syncAppearances';
+import { getSyncStateName, SYNC_APPEARANCES } from '../shared/syncAppearances';
 
-function describeSync(t, { status, pendingCount }, isOnline) {
-  const waitingLabel = pendingCount > 0 ? t('home.sync.waiting', { count: pendingCount }) : null;
-  if (status === 'failed') {
-    return { ...SYNC_APPEARANCES.failed, label: waitingLabel ?? t('home.sync.failed') };
-  }
-  if (status === 'syncing') {
-    return { ...SYNC_APPEARANCES.syncing, label: waitingLabel ?? t('home.sync.syncing') };
-  }
-  if (status === 'waiting') {
-    return { ...SYNC_APPEARANCES[isOnline ? 'waiting' : 'offlineWaiting'], label: waitingLabel };
-  }
-  return isOnline
-    ? { ...SYNC_APPEARANCES.synced, label: t('home.sync.synced') }
-    : { ...SYNC_APPEARANCES.offline, label: t('home.sync.offline') };
-}
+const LABEL_KEYS = {
+  signedOut: 'home.sync.failed',
+  failed: 'home.sync.failed',
+  problems: 'home.sync.failed',
+  syncing: 'home.sync.syncing',
+  offline: 'home.sync.offline',
+  synced: 'home.sync.synced',
+};
 
 export const SyncButton = observer(function SyncButton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { syncStore, connectivityStore } = useWorkspace();
-  const { icon, tone, label } = describeSync(t, syncStore, connectivityStore.isOnline);
+  const workspace = useWorkspace();
+  const { pendingCount } = workspace.syncStore;
+  const stateName = getSyncStateName(workspace);
+  const label =
+    pendingCount > 0 ? t('home.sync.waiting', { count: pendingCount }) : t(LABEL_KEYS[stateName]);
+  const { icon, tone } = SYNC_APPEARANCES[stateName];
   const { background, content } = TONES[tone];
   return (
     <Touchable

@@ -11,18 +11,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { radius, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SYNC_APPEARANCES } from '../shared/syncAppearances';
-
-function getStateName({ syncStore, connectivityStore, isAuthorized }) {
-  const { status, lastError, hasProblems, pendingCount } = syncStore;
-  const isOffline = !connectivityStore.isOnline || lastError?.kind === 'offline';
-  if (!isAuthorized()) return 'signedOut';
-  if (status === 'syncing') return 'syncing';
-  if (lastError && !isOffline) return 'failed';
-  if (hasProblems) return 'problems';
-  if (isOffline) return pendingCount > 0 ? 'offlineWaiting' : 'offline';
-  return status;
-}
+import { getSyncStateName, SYNC_APPEARANCES } from '../shared/syncAppearances';
 
 export const StatusCard = observer(function StatusCard() {
   const { t } = useTranslation();
@@ -30,7 +19,7 @@ export const StatusCard = observer(function StatusCard() {
   const { formatDateTime } = useFormatters();
   const workspace = useWorkspace();
   const { lastError, lastSuccessAt } = workspace.syncStore;
-  const stateName = getStateName(workspace);
+  const stateName = getSyncStateName(workspace);
   const title = t(`sync.state.${stateName}.title`);
   const { icon, tone } = SYNC_APPEARANCES[stateName];
   const isServerUnreachable = workspace.connectivityStore.isOnline && lastError?.kind === 'offline';

@@ -9,3 +9,15 @@ export const SYNC_APPEARANCES = {
   failed: { icon: 'cloud-alert-outline', tone: 'danger' },
   problems: { icon: 'cloud-alert-outline', tone: 'danger' },
 };
+
+/** Returns a key of `SYNC_APPEARANCES`. A network that does not reach the server counts as offline. */
+export function getSyncStateName({ syncStore, connectivityStore, isAuthorized }) {
+  const { status, lastError, hasProblems, pendingCount } = syncStore;
+  const isOffline = !connectivityStore.isOnline || lastError?.kind === 'offline';
+  if (!isAuthorized()) return 'signedOut';
+  if (status === 'syncing') return 'syncing';
+  if (lastError && !isOffline) return 'failed';
+  if (hasProblems) return 'problems';
+  if (isOffline) return pendingCount > 0 ? 'offlineWaiting' : 'offline';
+  return status;
+}
