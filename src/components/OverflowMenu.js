@@ -39,6 +39,8 @@ export function OverflowMenu({ items, label }) {
               role="menuitem"
               aria-label={item.label}
               onPress={() => selectItem(item)}
+              // VoiceOver cannot reach the backdrop, so its escape gesture closes the menu.
+              onAccessibilityEscape={() => setIsOpen(false)}
               style={styles.item}
             >
               <Icon name={item.icon} size={22} color={item.isDanger ? 'danger' : 'textSecondary'} />
