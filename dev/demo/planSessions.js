@@ -1,7 +1,7 @@
 const DAYS_PER_YEAR = 365;
 const BATCH_NUMBER_STEP = 8;
 
-/** Adds winter's respiratory peak and the variation between batches to the farm's drift. */
+/** Adds a yearly cycle, which peaks today, and the variation between batches to the farm's drift. */
 function generatePrevalences(farm, daysAgo, random) {
   const season = 1 + 0.12 * Math.cos((2 * Math.PI * daysAgo) / DAYS_PER_YEAR);
   const entries = Object.entries(farm.prevalences).map(([finding, [yearAgo, today]]) => {
