@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   FIXED_LAYOUT_FONT_SCALE,
@@ -31,7 +32,7 @@ function getColorRoles(variant, isDisabled) {
  * `variant` is a key of `VARIANTS`; `size` is `small`, `regular` or `large`. `isFixedLayout` limits
  * the label's growth, for a button in a bar that cannot scroll.
  */
-export function Button({
+export const Button = memo(function Button({
   label,
   variant = 'primary',
   size = 'regular',
@@ -72,7 +73,7 @@ export function Button({
       {trailingIcon && !isTextEnlarged && <Icon name={trailingIcon} size={20} color={content} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

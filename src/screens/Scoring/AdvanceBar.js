@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,11 +11,12 @@ import { useScoring } from './ScoringContext';
 const FillNormalButton = observer(function FillNormalButton() {
   const { t } = useTranslation();
   const { editor, cursor } = useScoring();
+  const isUntouched = useDeferredValue(editor.isUntouched);
   return (
     <Button
       size="large"
       icon="check-all"
-      label={editor.isUntouched ? t('scoring.allNormalNext') : t('scoring.restNormalNext')}
+      label={isUntouched ? t('scoring.allNormalNext') : t('scoring.restNormalNext')}
       disabled={editor.isLocked}
       onPress={cursor.fillNormalAndAdvance}
       style={styles.mainButton}

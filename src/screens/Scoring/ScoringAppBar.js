@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar } from '../../components/AppBar';
@@ -34,19 +34,30 @@ const FinishButton = memo(function FinishButton({ sessionId }) {
   );
 });
 
-export const ScoringAppBar = observer(function ScoringAppBar({ isSinglePig }) {
+const SessionAppBar = memo(function SessionAppBar({ session, pigCount, isSaved, isSinglePig }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { writer } = useWorkspace().scoringStore;
-  const { session, pigCount } = useScoring().editor;
-  const subtitle =
-    writer.error === null ? t('scoring.savedCount', { count: pigCount }) : t('scoring.notSaved');
   return (
     <AppBar
       title={getSessionTitle(session)}
-      subtitle={subtitle}
+      subtitle={isSaved ? t('scoring.savedCount', { count: pigCount }) : t('scoring.notSaved')}
       onBack={navigation.goBack}
       trailing={!isSinglePig && <FinishButton sessionId={session.id} />}
+    />
+  );
+});
+
+export const ScoringAppBar = observer(function ScoringAppBar({ isSinglePig }) {
+  const { writer } = useWorkspace().scoringStore;
+  const { editor } = useScoring();
+  // The tapped score is drawn first, and the count a moment later.
+  const pigCount = useDeferredValue(editor.pigCount);
+  return (
+    <SessionAppBar
+      session={editor.session}
+      pigCount={pigCount}
+      isSaved={writer.error === null}
+      isSinglePig={isSinglePig}
     />
   );
 });

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { memo, useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LungDiagram } from '../../../components/LungDiagram';
@@ -55,6 +55,7 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
   const { selectedLobeCode, lungMethod } = editor;
   const lobeValues = useSelection(selectLobeValues);
   const touchedLobeCodeRef = useRef(null);
+  const spokenValues = useDeferredValue(lobeValues);
   const scale = height / lungOutline.height;
   const lobes = Object.fromEntries(
     LOBE_CODES.map((lobeCode) => [
@@ -88,7 +89,7 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
         <LobeTarget
           key={lobeCode}
           lobeCode={lobeCode}
-          value={lobeValues?.[lobeCode]}
+          value={spokenValues?.[lobeCode]}
           scale={scale}
           isSelected={lobeCode === selectedLobeCode}
           onSelect={editor.selectLobe}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -48,6 +48,7 @@ export const OrganTabBar = observer(function OrganTabBar({ state, navigation }) 
   const styles = useStyles();
   const { editor } = useScoring();
   const { activeOrgan } = editor;
+  const organStates = useDeferredValue(editor.organStates);
   const visibleOrgan = state.routes[state.index].name;
 
   useEffect(() => {
@@ -63,7 +64,7 @@ export const OrganTabBar = observer(function OrganTabBar({ state, navigation }) 
           <OrganTab
             key={organ}
             organ={organ}
-            organState={editor.organStates[organ]}
+            organState={organStates[organ]}
             isSelected={organ === activeOrgan}
             onSelect={editor.selectOrgan}
           />
