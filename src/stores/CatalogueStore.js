@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observable, observableRef, reaction } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, reaction, when } from 'mobx';
 import { findThumbnail } from '../domain/referenceImages';
 import { getTopic, sortImages } from '../domain/referenceTopics';
 import { createCatalogueFiles } from '../sync/catalogueFiles';
@@ -146,7 +146,7 @@ export class CatalogueStore {
   }
 
   async #updateCatalogue(signal) {
-    const { platform, api } = this.#dependencies;
+    const { platform, api, syncStore } = this.#dependencies;
     if (this.index === EMPTY_INDEX) {
       this.setDownloadedKeys(await this.#files.listNames());
       this.setState({ index: await loadIndex(platform.keyValueStorage), isLoaded: true });
@@ -162,6 +162,8 @@ export class CatalogueStore {
     this.setDownloadedKeys(await this.#files.listNames());
     await this.#files.downloadImages(this.missingImages, {
       signal,
+      // Findings get a slow link first.
+      waitForSync: () => when(() => !syncStore.isRunningByJob.rows, { signal }),
       onDownloaded: (image) => this.markDownloaded(image),
     });
   }

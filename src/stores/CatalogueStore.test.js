@@ -18,7 +18,7 @@ beforeEach(() => {
   server = createFakeServer();
   server.publishReferenceImages({ images: IMAGES });
   platform = createTestPlatform({ fetch: server.fetch });
-  syncStore = observable({ lastSuccessAt: null });
+  syncStore = observable({ lastSuccessAt: null, isRunningByJob: { rows: false } });
 });
 
 function createStore() {
@@ -62,6 +62,20 @@ test('the first start downloads every image', async () => {
   const store = await startStore();
   expect(store.status).toBe('ready');
   expect(await listFileNames()).toHaveLength(IMAGES.length);
+});
+
+test('images wait while findings sync', async () => {
+  runInAction(() => (syncStore.isRunningByJob.rows = true));
+  const store = createStore();
+  addCleanup(() => store.stop());
+  store.start();
+  await when(() => store.images.length > 0);
+  await new Promise(setImmediate);
+  expect(listRequestedKeys()).toEqual([]);
+
+  runInAction(() => (syncStore.isRunningByJob.rows = false));
+  await when(() => !store.isRefreshing);
+  expect(store.status).toBe('ready');
 });
 
 test('thumbnails are requested before other images', async () => {

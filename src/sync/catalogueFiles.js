@@ -30,7 +30,7 @@ export function createCatalogueFiles({ files, api }) {
   }
 
   /** A failed image does not block the others. The first error is thrown at the end. */
-  async function downloadImages(images, { signal, onDownloaded }) {
+  async function downloadImages(images, { signal, waitForSync, onDownloaded }) {
     const queue = createDownloadQueue(images);
     const errors = [];
 
@@ -38,6 +38,7 @@ export function createCatalogueFiles({ files, api }) {
       while (queue.length > 0 && !signal.aborted) {
         const image = queue.shift();
         try {
+          await waitForSync();
           await downloadImage(image, signal);
           onDownloaded(image);
         } catch (error) {
