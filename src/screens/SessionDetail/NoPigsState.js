@@ -18,7 +18,7 @@ export function NoPigsState({ session, status }) {
     <ScrollView contentContainerStyle={tabStyles.content}>
       {!isEditable && status}
       <EmptyState
-        icon="pig-variant-outline"
+        icon="pig"
         title={t('results.detail.noPigsTitle')}
         message={t('results.detail.noPigsMessage')}
         action={isEditable && startAction}

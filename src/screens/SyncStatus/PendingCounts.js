@@ -8,7 +8,7 @@ import { useIsTextEnlarged } from '../../styles';
 const ICONS = {
   Farm: 'barn',
   Session: 'clipboard-text-outline',
-  PigRecord: 'pig-variant-outline',
+  PigRecord: 'pig',
   Photo: 'camera-outline',
 };
 

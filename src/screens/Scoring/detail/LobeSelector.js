@@ -50,12 +50,14 @@ const LobeTarget = memo(function LobeTarget({ lobeCode, value, scale, isSelected
   );
 });
 
-export const LobeSelector = observer(function LobeSelector({ height }) {
+const LobeDiagram = memo(function LobeDiagram({
+  height,
+  lobeValues,
+  lungMethod,
+  selectedLobeCode,
+}) {
   const { editor } = useScoring();
-  const { selectedLobeCode, lungMethod } = editor;
-  const lobeValues = useSelection(selectLobeValues);
   const touchedLobeCodeRef = useRef(null);
-  const spokenValues = useDeferredValue(lobeValues);
   const scale = height / lungOutline.height;
   const lobes = Object.fromEntries(
     LOBE_CODES.map((lobeCode) => [
@@ -89,13 +91,27 @@ export const LobeSelector = observer(function LobeSelector({ height }) {
         <LobeTarget
           key={lobeCode}
           lobeCode={lobeCode}
-          value={spokenValues?.[lobeCode]}
+          value={lobeValues?.[lobeCode]}
           scale={scale}
           isSelected={lobeCode === selectedLobeCode}
           onSelect={editor.selectLobe}
         />
       ))}
     </View>
+  );
+});
+
+export const LobeSelector = observer(function LobeSelector({ height }) {
+  const { selectedLobeCode, lungMethod } = useScoring().editor;
+  // The diagram is the costliest part of a tap, so the button and the total are drawn before it.
+  const lobeValues = useDeferredValue(useSelection(selectLobeValues));
+  return (
+    <LobeDiagram
+      height={height}
+      lobeValues={lobeValues}
+      lungMethod={lungMethod}
+      selectedLobeCode={selectedLobeCode}
+    />
   );
 });
 
