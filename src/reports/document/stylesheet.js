@@ -32,7 +32,7 @@ function renderPageRule(footerText) {
 const RULES = html`<style>
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { width: ${CONTENT_WIDTH}px; color: ${colors.text}; overflow-wrap: break-word;
+  body { text-rendering: geometricPrecision; width: ${CONTENT_WIDTH}px; color: ${colors.text}; overflow-wrap: break-word;
     font: 12px/1.4 -apple-system, Roboto, sans-serif; font-variant-numeric: tabular-nums; }
   h1 { font-size: 27px; line-height: 1.15; letter-spacing: -0.4px; }
   h2 { font-size: 16px; color: ${colors.primary}; }
@@ -49,7 +49,7 @@ const RULES = html`<style>
   .letterhead { align-items: flex-end; padding-bottom: 10px; border-bottom: 3px solid ${colors.primary}; }
   .letterhead .name { font-size: 19px; line-height: 1.2; font-weight: 700; color: ${colors.primary}; }
   .letterhead .kind { flex: none; padding-left: 24px; text-align: right; }
-  .label { font-size: 9px; font-weight: 600; letter-spacing: 0.7px; text-transform: uppercase; color: ${colors.textSecondary}; }
+  .label { font-size: 9px; font-weight: 600; text-transform: uppercase; color: ${colors.textSecondary}; }
   .facts { margin-top: 12px; padding: 10px 0; border-radius: 6px; background: ${colors.background}; }
   .facts > div { flex: 1 0 auto; max-width: 200px; padding: 0 12px; }
   .facts > .flexible { flex-shrink: 1; }
