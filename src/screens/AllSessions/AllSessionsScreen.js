@@ -10,9 +10,9 @@ import { TextField } from '../../components/TextField';
 import { spacing } from '../../styles';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { listSessionRows } from '../shared/listSessionRows';
-import { SessionFilterChips } from '../shared/SessionFilterChips';
-import { SessionRow } from '../shared/SessionRow';
+import { listSessionRows } from '../common/listSessionRows';
+import { SessionFilterChips } from '../common/SessionFilterChips';
+import { SessionRow } from '../common/SessionRow';
 
 const PAGE_SIZE = 30;
 const NO_FILTERS = { search: '', farmId: '', context: '', status: '' };

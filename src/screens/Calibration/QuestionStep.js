@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useReferenceText } from '../../i18n/referenceText';
 import { radius, spacing } from '../../styles';
-import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
+import { ZoomableReferenceImage } from '../common/ZoomableReferenceImage';
 import { AnswerButtons } from './AnswerButtons';
 import { formatScaleName } from './formatScaleName';
 

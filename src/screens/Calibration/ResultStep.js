@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { getBias } from '../../domain/calibration';
 import { useReferenceText } from '../../i18n/referenceText';
 import { ROUTES } from '../../navigation/routes';
-import { ReferenceImageRow } from '../shared/ReferenceImageRow';
+import { ReferenceImageRow } from '../common/ReferenceImageRow';
 import { EarlierResults } from './EarlierResults';
 import { formatScaleName } from './formatScaleName';
 import { ResultCard } from './ResultCard';

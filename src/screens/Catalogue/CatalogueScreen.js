@@ -15,7 +15,7 @@ import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { AboutPicturesRow } from '../shared/AboutPicturesRow';
+import { AboutPicturesRow } from '../common/AboutPicturesRow';
 import { CalibrationCard } from './CalibrationCard';
 import { CatalogueEmptyState } from './CatalogueEmptyState';
 import { CatalogueFilters } from './CatalogueFilters';

@@ -7,7 +7,7 @@ import { LOBE_CODES } from '../../domain/lungMethods';
 import { getTopic } from '../../domain/referenceTopics';
 import { useReferenceText } from '../../i18n/referenceText';
 import { sizes, spacing } from '../../styles';
-import { ReferenceImage } from '../shared/ReferenceImage';
+import { ReferenceImage } from '../common/ReferenceImage';
 
 /** In dp at the default text size. In a narrower window, two columns break the labels' words. */
 const TWO_COLUMN_MINIMUM_WIDTH = 270;

@@ -9,7 +9,7 @@ import { useReferenceText } from '../../i18n/referenceText';
 import { radius, spacing } from '../../styles';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ZoomableReferenceImage } from '../shared/ZoomableReferenceImage';
+import { ZoomableReferenceImage } from '../common/ZoomableReferenceImage';
 import { ImageDetails } from './ImageDetails';
 
 const IMAGE_HEIGHT_RATIO = 0.52;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/Toast';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
-import { CurrentPasswordField, NewPasswordField } from '../shared/accountFields';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
-import { ForgotPasswordButton } from '../shared/ForgotPasswordButton';
+import { CurrentPasswordField, NewPasswordField } from '../common/accountFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
+import { ForgotPasswordButton } from '../common/ForgotPasswordButton';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useRootStore } from '../hooks/useRootStore';
-import { SignInAgainBanner } from '../shared/SignInAgainBanner';
+import { SignInAgainBanner } from '../common/SignInAgainBanner';
 import { DeletionForm } from './DeletionForm';
 
 export const DeleteAccountScreen = observer(function DeleteAccountScreen({ navigation }) {

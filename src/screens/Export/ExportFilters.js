@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { CustomPeriodFields, PeriodChip } from '../../components/PeriodFilter';
-import { SessionFilterChips } from '../shared/SessionFilterChips';
+import { SessionFilterChips } from '../common/SessionFilterChips';
 
 export const ExportFilters = observer(function ExportFilters({ store }) {
   const periodProps = {

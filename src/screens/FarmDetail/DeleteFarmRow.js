@@ -9,8 +9,8 @@ import { useToast } from '../../components/Toast';
 import { spacing } from '../../styles';
 import { useFarmStore } from '../hooks/useFarmStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
-import { showFarmList } from '../shared/showFarmList';
+import { ActionDialog } from '../common/ActionDialog';
+import { showFarmList } from '../common/showFarmList';
 
 function getDisabledReason(t, { sessionCount, isLocalOnly }, isOnline) {
   if (sessionCount > 0) return t('farms.delete.hasSessions', { count: sessionCount });

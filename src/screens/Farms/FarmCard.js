@@ -11,7 +11,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 import { createStylesHook, radius, sizes, spacing, useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { RoleBadge } from '../shared/RoleBadge';
+import { RoleBadge } from '../common/RoleBadge';
 
 const NO_BREAK_SPACE = '\u00a0';
 

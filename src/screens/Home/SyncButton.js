@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../navigation/routes';
 import { FIXED_LAYOUT_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { getSyncStateName, SYNC_APPEARANCES } from '../shared/syncAppearances';
+import { getSyncStateName, SYNC_APPEARANCES } from '../common/syncAppearances';
 
 const LABEL_KEYS = {
   signedOut: 'home.sync.failed',

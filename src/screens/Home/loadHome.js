@@ -1,6 +1,6 @@
 import { PigNumberIndex } from '../../domain/PigNumberIndex';
 import { isSessionEditable } from '../../domain/sessions';
-import { listSessionRows } from '../shared/listSessionRows';
+import { listSessionRows } from '../common/listSessionRows';
 
 const RECENT_SESSION_COUNT = 8;
 

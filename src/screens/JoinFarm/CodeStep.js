@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiForm } from '../hooks/useApiForm';
 import { useFarmStore } from '../hooks/useFarmStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
-import { CodeField } from '../shared/CodeField';
-import { SignInAgainBanner } from '../shared/SignInAgainBanner';
+import { ApiFormScreen } from '../common/ApiFormScreen';
+import { CodeField } from '../common/CodeField';
+import { SignInAgainBanner } from '../common/SignInAgainBanner';
 
 /** Some mail apps do not open the link, so people paste the whole of it. */
 function parseCode(text) {

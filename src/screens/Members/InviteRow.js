@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../styles';
 import { useFarmStore } from '../hooks/useFarmStore';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 export function InviteRow({ farm, invite: { id, email, expiresAt }, onStale }) {
   const { t } = useTranslation();

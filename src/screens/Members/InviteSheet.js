@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useApiForm } from '../hooks/useApiForm';
 import { useFarmStore } from '../hooks/useFarmStore';
-import { EmailField } from '../shared/accountFields';
+import { EmailField } from '../common/accountFields';
 
 export function InviteSheet({ farm, onInvited, onClose }) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/Toast';
 import { useFarmStore } from '../hooks/useFarmStore';
-import { ActionDialog } from '../shared/ActionDialog';
-import { showFarmList } from '../shared/showFarmList';
+import { ActionDialog } from '../common/ActionDialog';
+import { showFarmList } from '../common/showFarmList';
 
 export function LeaveButton({ farm, pendingCount, disabled }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useToast } from '../../components/Toast';
 import { useFarmStore } from '../hooks/useFarmStore';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 /** The owner's actions on another member. */
 export function MemberMenu({ farm, member }) {

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { spacing, useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { RoleBadge } from '../shared/RoleBadge';
+import { RoleBadge } from '../common/RoleBadge';
 import { MemberMenu } from './MemberMenu';
 
 export function MemberRow({ farm, member, hasActions }) {

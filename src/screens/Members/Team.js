@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SignInAgainBanner } from '../shared/SignInAgainBanner';
+import { SignInAgainBanner } from '../common/SignInAgainBanner';
 import { InviteSheet } from './InviteSheet';
 import { LeaveButton } from './LeaveButton';
 import { MemberRow } from './MemberRow';

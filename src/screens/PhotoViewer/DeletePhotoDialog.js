@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 export function DeletePhotoDialog({ photo, onDeleted, onClose }) {
   const { t } = useTranslation();

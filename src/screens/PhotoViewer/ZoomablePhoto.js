@@ -8,7 +8,7 @@ import { screenContentStyle } from '../../components/Screen';
 import { ZoomableView } from '../../components/ZoomableView';
 import { createStylesHook } from '../../styles';
 import { usePhotoFile } from '../hooks/usePhotoFile';
-import { PHOTO_STATUS_ICONS } from '../shared/photoStatusIcons';
+import { PHOTO_STATUS_ICONS } from '../common/photoStatusIcons';
 
 export const ZoomablePhoto = observer(function ZoomablePhoto({ photo }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import {
   EmailField,
   NameField,
   OrganisationField,
-} from '../shared/accountFields';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
+} from '../common/accountFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { getTopic } from '../../domain/referenceTopics';
 import { useReferenceText } from '../../i18n/referenceText';
 import { spacing } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ReferenceImageRow } from '../shared/ReferenceImageRow';
+import { ReferenceImageRow } from '../common/ReferenceImageRow';
 
 const EXAMPLE_LOBE_CODE = 'middleRight';
 

@@ -12,7 +12,7 @@ import { ROUTES } from '../../navigation/routes';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDefaultLungMethod } from '../hooks/useDefaultLungMethod';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { AboutPicturesRow } from '../shared/AboutPicturesRow';
+import { AboutPicturesRow } from '../common/AboutPicturesRow';
 import { NoteSection, ScaleSection } from './CriteriaSections';
 
 const LOOK_ALIKES = {

@@ -9,8 +9,8 @@ import {
   NameField,
   NewPasswordField,
   OrganisationField,
-} from '../shared/accountFields';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
+} from '../common/accountFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
 
 export function RegisterScreen({ navigation }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { useReportText } from '../../i18n/reportText';
 import { MAXIMUM_PHOTO_COUNT } from '../../stores/ReportStore';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../styles';
-import { PhotoImage } from '../shared/PhotoImage';
+import { PhotoImage } from '../common/PhotoImage';
 
 const TILE_SIZE = 132;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { OrganCards } from '../../components/results/OrganCards';
-import { ConclusionCard } from '../shared/ConclusionCard';
+import { ConclusionCard } from '../common/ConclusionCard';
 import { PhotoPicker } from './PhotoPicker';
 import { ReportCover } from './ReportCover';
 

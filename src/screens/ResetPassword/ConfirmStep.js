@@ -6,9 +6,9 @@ import { useToast } from '../../components/Toast';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { NewPasswordField } from '../shared/accountFields';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
-import { CodeField } from '../shared/CodeField';
+import { NewPasswordField } from '../common/accountFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
+import { CodeField } from '../common/CodeField';
 
 export function ConfirmStep({ initialCode, recipient, onRequestNewCode }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
-import { EmailField } from '../shared/accountFields';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
+import { EmailField } from '../common/accountFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
 
 /** `onContinue` gets the address that a code was requested for, or null if none was. */
 export function RequestStep({ initialEmail, onContinue }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { PhotoImage } from '../shared/PhotoImage';
+import { PhotoImage } from '../common/PhotoImage';
 import { useScoring } from './ScoringContext';
 import { ToolButton } from './ToolButton';
 

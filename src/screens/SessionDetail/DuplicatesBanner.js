@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { isSessionEditable } from '../../domain/sessions';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 const MAXIMUM_LISTED_NUMBERS = 8;
 

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { isSessionEditable } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
-import { PhotoImage } from '../shared/PhotoImage';
+import { PhotoImage } from '../common/PhotoImage';
 import { tabStyles } from './tabStyles';
 
 const COLUMN_COUNT = 2;

@@ -12,7 +12,7 @@ import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../styles';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 import { PigRow } from './PigRow';
 
 function PigList({ session, pigs, duplicates, status, onDelete }) {

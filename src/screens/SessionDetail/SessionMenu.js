@@ -5,7 +5,7 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { getSessionTitle, isSessionEditable } from '../../domain/sessions';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 export function SessionMenu({ session }) {
   const { t } = useTranslation();

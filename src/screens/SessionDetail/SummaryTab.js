@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { OrganCards } from '../../components/results/OrganCards';
 import { Text } from '../../components/Text';
-import { ConclusionCard } from '../shared/ConclusionCard';
+import { ConclusionCard } from '../common/ConclusionCard';
 import { tabStyles } from './tabStyles';
 
 export function SummaryTab({ session, results, status, onSelectTab }) {

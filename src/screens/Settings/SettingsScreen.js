@@ -10,7 +10,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { ROUTES } from '../../navigation/routes';
 import { useIsTextEnlarged } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SignInAgainBanner } from '../shared/SignInAgainBanner';
+import { SignInAgainBanner } from '../common/SignInAgainBanner';
 import { HelpSection } from './HelpSection';
 import { PreferencesSection } from './PreferencesSection';
 import { SettingsSection } from './SettingsSection';

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 
 function getDialogTexts(t, pendingCount, isTokenRejected) {
   return pendingCount > 0

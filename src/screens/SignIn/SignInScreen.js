@@ -10,7 +10,7 @@ import { ROUTES } from '../../navigation/routes';
 import { contentColumn, createStylesHook, spacing } from '../../styles';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
-import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from '../shared/SignInFields';
+import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from '../common/SignInFields';
 import { Hero } from './Hero';
 
 const NOTICE_TONES = { workKept: 'neutral', accountDeleted: 'primary', eraseFailed: 'warning' };

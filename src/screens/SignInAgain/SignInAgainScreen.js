@@ -8,8 +8,8 @@ import { isSameEmail } from '../../domain/email';
 import { useApiForm } from '../hooks/useApiForm';
 import { useRootStore } from '../hooks/useRootStore';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ApiFormScreen } from '../shared/ApiFormScreen';
-import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from '../shared/SignInFields';
+import { ApiFormScreen } from '../common/ApiFormScreen';
+import { SIGN_IN_FIELDS_BY_ERROR_CODE, SignInFields } from '../common/SignInFields';
 
 /** The sign-in form of a user whose token the server has rejected. */
 export const SignInAgainScreen = observer(function SignInAgainScreen() {

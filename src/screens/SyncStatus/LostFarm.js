@@ -10,7 +10,7 @@ import { countPigs } from '../../domain/sessions';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { ActionDialog } from '../shared/ActionDialog';
+import { ActionDialog } from '../common/ActionDialog';
 import { TruncatedRows } from './TruncatedRows';
 
 function DiscardFarmDialog({ farm, onClose }) {

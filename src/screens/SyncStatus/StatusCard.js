@@ -11,7 +11,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { radius, spacing, useTheme } from '../../styles';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { getSyncStateName, SYNC_APPEARANCES } from '../shared/syncAppearances';
+import { getSyncStateName, SYNC_APPEARANCES } from '../common/syncAppearances';
 
 export const StatusCard = observer(function StatusCard() {
   const { t } = useTranslation();

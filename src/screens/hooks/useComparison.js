@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { loadComparison } from '../shared/loadComparison';
+import { loadComparison } from '../common/loadComparison';
 import { useLiveQuery } from './useLiveQuery';
 import { useWorkspace } from './useWorkspace';
 

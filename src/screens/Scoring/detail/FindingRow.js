@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../../styles';
-import { ReferenceThumbnail } from '../../shared/ReferenceThumbnail';
+import { ReferenceThumbnail } from '../../common/ReferenceThumbnail';
 import { useScoring } from '../ScoringContext';
 import { useHeightClass } from './useHeightClass';
 

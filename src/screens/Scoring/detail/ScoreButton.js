@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, FIXED_LAYOUT_FONT_SCALE, radius, sizes } from '../../../styles';
-import { ReferenceThumbnail } from '../../shared/ReferenceThumbnail';
+import { ReferenceThumbnail } from '../../common/ReferenceThumbnail';
 
 /** One value of a scale, with its reference thumbnail when `thumbnailHeight` is given. */
 export const ScoreButton = memo(function ScoreButton({
