@@ -4,6 +4,7 @@ import { OpenPig } from './scoring/OpenPig';
 import { PigCursor } from './scoring/PigCursor';
 import { PigEditor } from './scoring/PigEditor';
 import { PigWriter } from './scoring/PigWriter';
+import { readScoringRecords } from './scoring/readScoringRecords';
 import { watchExternalChanges } from './scoring/watchExternalChanges';
 
 const TARGET_KEY = 'scoringTarget';
@@ -96,15 +97,10 @@ export class ScoringStore {
   }
 
   async #readRecords({ sessionId, pigId }) {
-    const { sessionRepository, pigRepository } = this.#workspace;
+    const { pigRepository } = this.#workspace;
     const position = pigId ? null : await pigRepository.getPosition(sessionId);
     const openPigId = pigId ?? position?.pigId;
-    const [session, pigNumbers, pig] = await Promise.all([
-      sessionRepository.getSession(sessionId),
-      pigRepository.listPigNumbers(sessionId),
-      openPigId ? pigRepository.getPig(openPigId) : null,
-    ]);
-    return { session, pigNumbers, pig, position };
+    return { ...(await readScoringRecords(this.#workspace, sessionId, openPigId)), position };
   }
 
   #startScoring({ session, pigNumbers, pig, position }, isSinglePig) {

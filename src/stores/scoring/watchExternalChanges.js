@@ -1,24 +1,21 @@
 import { runInAction } from 'mobx';
 import { watchQuery } from '../watchQuery';
+import { readScoringRecords } from './readScoringRecords';
 
 /**
  * Brings changes from sync and from other screens to the open pig, so that no default is written
  * over a colleague's finding. Returns the function that stops it.
  */
 export function watchExternalChanges(dependencies) {
-  const { database, sessionRepository, pigRepository, editor, openPig, writer } = dependencies;
+  const { database, editor, openPig, writer } = dependencies;
 
   async function readRecords() {
     const { revision } = writer;
     if (!(await writer.flush())) {
       return null;
     }
-    const [session, pigNumbers, pig] = await Promise.all([
-      sessionRepository.getSession(editor.session.id),
-      pigRepository.listPigNumbers(editor.session.id),
-      pigRepository.getPig(openPig.pig.id),
-    ]);
-    return writer.revision === revision ? { session, pigNumbers, pig, revision } : readRecords();
+    const records = await readScoringRecords(dependencies, editor.session.id, openPig.pig.id);
+    return writer.revision === revision ? { ...records, revision } : readRecords();
   }
 
   function applyRecords({ data: records }) {
