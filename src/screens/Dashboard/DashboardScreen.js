@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
@@ -8,12 +8,10 @@ import { createPeriod } from '../../domain/periods';
 import { buildTrend, resolveTrendFilters } from '../../domain/trend';
 import { useFormatters } from '../../i18n/formatters';
 import { ROUTES } from '../../navigation/routes';
-import { useLiveQuery } from '../hooks/useLiveQuery';
-import { useWorkspace } from '../hooks/useWorkspace';
 import { CompareCard } from './CompareCard';
 import { DashboardFilters } from './DashboardFilters';
-import { loadDashboard } from './loadDashboard';
 import { TrendCard } from './TrendCard';
+import { useDashboardQuery } from './useDashboardQuery';
 
 function NoSessionsState({ onStart }) {
   const { t } = useTranslation();
@@ -67,17 +65,11 @@ function FarmDashboard({ dashboard, choices, onChange, onStart }) {
 
 export function DashboardScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   // The farm is a route parameter, so that a farm's own screen can open its dashboard.
   const farmId = route.params?.farmId;
   const [choices, setChoices] = useState(() => ({ period: createPeriod(12) }));
   const { metricId, period } = choices;
-  const query = useLiveQuery(
-    useCallback(
-      () => loadDashboard(workspace, { farmId, metricId, period }),
-      [workspace, farmId, metricId, period],
-    ),
-  );
+  const query = useDashboardQuery({ farmId, metricId, period });
 
   function changeChoices({ farmId: nextFarmId, ...changes }) {
     if (nextFarmId) {

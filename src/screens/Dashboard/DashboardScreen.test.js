@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createFarm } from '../../../test/support/factories';
+import { createFarm, createSession } from '../../../test/support/factories';
 import { press, selectOption } from '../../../test/support/interactions';
+import { renderApp } from '../../../test/support/renderApp';
 import {
   buildLungPigs,
   createBatch,
@@ -136,4 +137,20 @@ describe('selection for Compare', () => {
     await press(/^B-1 ·/, 'checkbox');
     await waitFor(async () => expect(await findChoice('B-2')).toBeEnabled());
   });
+});
+
+test('the farm on screen stays when a newer batch of another farm arrives', async () => {
+  const { workspace } = await renderApp({
+    isAirplaneMode: true,
+    seed: (seeded) => createSession(seeded, { date: '2020-03-02' }),
+  });
+  await openDashboard();
+  await screen.findByText(/2 Mar 2020/);
+  const [shownFarm] = await workspace.farmRepository.listFarms();
+
+  const farmId = await createFarm(workspace, { name: 'Brook End' });
+  await createSession(workspace, { farmId, date: '2021-05-04' });
+  await createSession(workspace, { farmId: shownFarm.id, date: '2020-04-06' });
+
+  expect(await screen.findByText(/6 Apr 2020/)).toBeVisible();
 });
